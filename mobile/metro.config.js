@@ -1,11 +1,15 @@
+const { existsSync } = require('node:fs');
+const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+// Metro's workers inherit process.env, from which babel.config.js validates and inlines API_BASE_URL.
+const envFilePath = path.join(__dirname, '.env');
+if (existsSync(envFilePath)) process.loadEnvFile(envFilePath);
+process.env.API_BASE_URL ||= 'http://localhost:3000';
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // The workspace root contains the contract package and the hoisted dependencies.
+  watchFolders: [path.dirname(__dirname)],
+  // Cached transforms contain the inlined value.
+  cacheVersion: process.env.API_BASE_URL,
+});
