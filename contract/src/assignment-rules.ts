@@ -145,7 +145,7 @@ export interface TransitionState extends SlotTiming {
 
 export type TransitionDecision =
   | { outcome: 'changed'; status: AssignmentStatus; declineReasonCode: DeclineReasonCode | null }
-  | { outcome: 'unchanged' }
+  | { outcome: 'unchanged'; status: AssignmentStatus }
   | { outcome: 'rejected'; errorCode: ApiErrorCode };
 
 function rejectTransition(errorCode: ApiErrorCode): TransitionDecision {
@@ -168,7 +168,7 @@ export function decideTransition(
   if (action === 'checkIn' && status === 'checked_in') return rejectTransition('alreadyCheckedIn');
   if (state.isSlotCancelled) return rejectTransition('slotCancelled');
   if (status !== null && (status === rule.to || rule.repeatedIn?.includes(status)))
-    return { outcome: 'unchanged' };
+    return { outcome: 'unchanged', status };
 
   const timeErrorCode = rule.checkTime(state);
   if (timeErrorCode) return rejectTransition(timeErrorCode);

@@ -5,7 +5,7 @@ import type { RouteTable } from './route';
 
 export const SIGN_IN_PAGE_PATH = '/sign-in';
 /** The hosted page redirects here, with the single-use code in the `code` query parameter. */
-export const SIGN_IN_COMPLETE_PATH = '/sign-in/complete';
+export const SIGN_IN_COMPLETE_PATH = '/sign-in-complete';
 
 export const emailSchema = createLineSchema(254, 'Enter your email')
   .toLowerCase()

@@ -64,6 +64,7 @@ export const CAMPAIGN_ROUTES = {
     method: 'POST',
     path: '/parishes/:id/campaigns',
     summary: 'Create a campaign. Honours Idempotency-Key',
+    acceptsIdempotencyKey: true,
     params: idParamsSchema,
     body: campaignInputSchema,
     response: campaignSchema,

@@ -63,6 +63,7 @@ export const EVENT_ROUTES = {
     method: 'POST',
     path: '/parishes/:id/events',
     summary: 'Create an event or a weekly series, and return the first. Honours Idempotency-Key',
+    acceptsIdempotencyKey: true,
     params: idParamsSchema,
     body: eventDetailsSchema.extend(seriesInputShape).superRefine(validateSeries),
     response: eventSchema,

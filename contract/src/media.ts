@@ -7,7 +7,7 @@ export const MEDIA_ROUTES = {
   uploadMedia: {
     method: 'POST',
     path: '/media',
-    summary: 'Upload a JPEG, PNG or WebP image as the multipart field "file"',
+    summary: 'Upload a JPEG, PNG, WebP or GIF image as the multipart field "file"',
     response: z.object({ key: z.string() }),
   },
   getMedia: {

@@ -77,6 +77,7 @@ export const NOTICE_ROUTES = {
     method: 'POST',
     path: '/notices',
     summary: 'Post an announcement to a parish or a ministry. Honours Idempotency-Key',
+    acceptsIdempotencyKey: true,
     body: z.object({
       parishId: idSchema,
       ministryId: idSchema.nullish(),

@@ -52,6 +52,8 @@ export const membershipSchema = z.object({
   joinedAt: instantSchema,
 });
 
+export type Membership = z.output<typeof membershipSchema>;
+
 const parishMemberSchema = z.object({
   userId: z.string(),
   displayName: z.string(),

@@ -4,6 +4,7 @@ export interface RouteDefinition {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   path: string;
   summary: string;
+  acceptsIdempotencyKey?: true;
   params?: z.ZodType;
   query?: z.ZodType;
   body?: z.ZodType;

@@ -110,6 +110,7 @@ export const SLOT_ROUTES = {
     method: 'POST',
     path: '/ministries/:id/slots',
     summary: 'Create a slot or a weekly series. Honours Idempotency-Key',
+    acceptsIdempotencyKey: true,
     params: idParamsSchema,
     body: slotDetailsSchema.extend(seriesInputShape).superRefine(validateSeries),
     response: z.object({ items: z.array(slotSchema) }),

@@ -1,0 +1,8 @@
+export const TEST_PASSWORD = 'lucerna-demo';
+
+export const TEST_LOGINS = {
+  volunteer: { email: 'ana@example.org', role: 'Volunteer' },
+  coordinator: { email: 'marta@example.org', role: 'Coordinator of the lectors' },
+  admin: { email: 'teresa@example.org', role: 'Parish administrator' },
+  parishioner: { email: 'peter@example.org', role: 'Parishioner in no ministry' },
+};
