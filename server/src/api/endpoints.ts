@@ -5,6 +5,7 @@ import { authEndpoints } from './auth/auth-routes';
 import { campaignEndpoints } from './campaigns/campaign-routes';
 import { eventEndpoints } from './events/event-routes';
 import { homeEndpoints } from './home/home-routes';
+import { liturgyEndpoints } from './liturgy/liturgy-routes';
 import { mediaEndpoints } from './media/media-routes';
 import { milestoneEndpoints } from './milestones/milestone-routes';
 import { ministryEndpoints } from './ministries/ministry-routes';
@@ -29,4 +30,5 @@ export const ENDPOINTS: readonly Endpoint[] = [
   campaignEndpoints,
   mediaEndpoints,
   milestoneEndpoints,
+  liturgyEndpoints,
 ].flat();

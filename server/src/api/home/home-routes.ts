@@ -4,5 +4,7 @@ import { defineEndpoint } from '../../http/endpoint';
 import { getHome } from './home';
 
 export const homeEndpoints = [
-  defineEndpoint(HOME_ROUTES.getHome, { scope: 'parish', roles: ['member'] }, getHome),
+  defineEndpoint(HOME_ROUTES.getHome, { scope: 'parish', roles: ['member'] }, (context, { query }) =>
+    getHome(context, query.date),
+  ),
 ];

@@ -5,12 +5,13 @@ import type { ResourceContext } from '../../http/endpoint';
 import { getAccount } from '../accounts/accounts';
 import { countInvitations, listAssignments } from '../assignments/assignment-queries';
 import { listEvents } from '../events/event-queries';
+import { getLiturgyPreview } from '../liturgy/liturgy-preview';
 import { listOwnMinistries } from '../ministries/ministries';
 import { countUnreadNotices, listNotices } from '../notices/inbox';
 
 const PREVIEW_COUNT = 3;
 
-export async function getHome(context: ResourceContext): Promise<Home> {
+export async function getHome(context: ResourceContext, date?: string): Promise<Home> {
   const { parishId, modules } = context.access;
   const [user, roster, invitationCount, ministries, notices, unreadNoticeCount, events] = await Promise.all([
     getAccount(context),
@@ -31,6 +32,6 @@ export async function getHome(context: ResourceContext): Promise<Home> {
     coordinatedMinistries: ministries.filter(({ isCoordinator }) => isCoordinator),
     notices: notices.items,
     events: events?.items ?? [],
-    liturgy: null,
+    liturgy: await getLiturgyPreview(context, date),
   };
 }
