@@ -55,7 +55,7 @@ export const instantSchema = z
   .pipe(z.string().meta({ format: 'date-time' }));
 
 export const pageQuerySchema = z.object({
-  cursor: z.string().max(1000).optional(),
+  cursor: z.string().max(4000).optional(),
   limit: z.coerce.number<number>().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
 });
 export type PageQuery = z.output<typeof pageQuerySchema>;

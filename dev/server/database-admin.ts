@@ -10,7 +10,7 @@ export function replaceDatabaseName(databaseUrl: string, databaseName: string): 
 }
 
 /** Runs a statement about the database of `databaseUrl` from the same server's maintenance database. */
-async function runMaintenanceStatement(
+export async function runMaintenanceStatement(
   databaseUrl: string,
   buildStatement: (quotedName: string) => string,
 ): Promise<void> {

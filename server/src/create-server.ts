@@ -36,6 +36,11 @@ async function createApp({ logLevel, trustProxy }: ServerConfig): Promise<Fastif
   });
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError(new ApiError('notFound'), request, reply));
+  // Closing drops only the connections that are idle then. The others must not be kept alive afterwards.
+  app.addHook('preClose', (done) => {
+    app.server.keepAliveTimeout = 1;
+    done();
+  });
 
   // The pages use relative URLs only, so upgrading requests would only break a debug build's HTTP.
   await app.register(helmet, { contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } });

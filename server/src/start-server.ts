@@ -1,5 +1,6 @@
 import type { ServerConfig } from './config';
 import type { Server } from './create-server';
+import { isConnectionError } from './database/errors';
 import { startWorker } from './jobs/worker';
 import { exitWithError, OperatorError } from './operator-error';
 
@@ -10,13 +11,21 @@ export async function startServer(
   { app, jobRunner }: Server,
   { host, port, databaseUrl }: ServerConfig,
 ): Promise<() => Promise<void>> {
+  // graphile-worker does not await the query that completes a job. If its connection is lost, the job
+  // stays in the queue and runs again, which is harmless.
+  process.on('unhandledRejection', (error) => {
+    if (!isConnectionError(error)) throw error;
+    app.log.error({ err: error }, 'database connection lost');
+  });
+
   await app.ready();
+  const worker = await startWorker(databaseUrl, jobRunner, app.log);
   try {
     await app.listen({ host, port });
   } catch (error) {
+    await worker.stop();
     throw new OperatorError(`Cannot listen on HOST=${host} PORT=${port}: ${(error as Error).message}`);
   }
-  const worker = await startWorker(databaseUrl, jobRunner, app.log);
 
   return async () => {
     await Promise.all([app.close(), worker.stop()]);

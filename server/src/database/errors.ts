@@ -20,10 +20,12 @@ export function getSqlState(error: unknown): string | undefined {
 export function isConnectionError(error: unknown): boolean {
   const cause = getRootCause(error);
   if (!(cause instanceof Error)) return false;
+  // PostgreSQL closes the connection after a FATAL error, such as a refused login.
+  if (cause instanceof pg.DatabaseError && cause.severity === 'FATAL') return true;
   const { code = '', message } = cause as NodeJS.ErrnoException;
   // The driver's own connection errors have no code.
   return (
-    /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH)/.test(code) ||
+    /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN)/.test(code) ||
     /^Connection terminated|not queryable$|trying to connect$/.test(message)
   );
 }

@@ -28,7 +28,9 @@ export async function runTransaction<Context extends { database: Database }, Res
     try {
       await client.query('begin');
       const result = await operation({ ...context, database });
-      await client.query('commit');
+      const { command } = await client.query('commit');
+      if (command !== 'COMMIT')
+        throw new Error(`COMMIT returned ${command}: operation ignored a failed statement`);
       client.release();
       return result;
     } catch (error) {

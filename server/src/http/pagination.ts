@@ -6,7 +6,7 @@ export const MIN_UUID = '00000000-0000-0000-0000-000000000000';
 // PostgreSQL has no year 0 and cannot store NUL.
 const KEY_SCHEMAS = {
   id: z.guid(),
-  instant: z.iso.datetime().regex(/^[12]/),
+  instant: z.iso.datetime({ precision: 3 }).regex(/^[12]/),
   date: z.iso.date().regex(/^[12]/),
   text: z.string().refine((text) => !text.includes('\0')),
   number: z.number(),
