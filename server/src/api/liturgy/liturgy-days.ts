@@ -23,7 +23,7 @@ const selectCurrentDay = defineStatement<{ date: string; sourceVersion: string }
       and bible_import_id is not distinct from (select id from bible_imports)`,
 );
 
-// A process generates one day at a time, so it holds at most one book of the Bible in memory.
+// A process generates one day at a time, so concurrent requests never parse several books at once.
 let lastGeneration: Promise<unknown> = Promise.resolve();
 
 export function isLiturgyAvailable(date: string, now: Date): boolean {
