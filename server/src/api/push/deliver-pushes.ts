@@ -6,6 +6,7 @@ import { pushDeliveries } from '../../database/schema/push';
 import { defineStatement } from '../../database/statement';
 import { runTransaction } from '../../database/transaction';
 import { noticeBodySql } from '../notices/create-notices';
+import { isReminderWithdrawnSql } from '../reminders/reminder-queries';
 import type { PushData } from './push-sender';
 
 // A delivery whose process died becomes due again after this lease. graphile-worker's own lock lasts 4 h.
@@ -32,6 +33,7 @@ interface Delivery extends PushData {
   id: number;
   pushToken: string | null;
   retryCount: number;
+  isStale: boolean;
   kind: NoticeKind;
   title: string;
   body: string;
@@ -45,6 +47,7 @@ const leaseNextDelivery = defineStatement<{ leaseEndsAt: Date }, Delivery>(
       select id from push_deliveries where due_at <= ${now} order by due_at, id limit 1 for update skip locked
     )
     returning d.id::float8, d.push_token as "pushToken", d.retry_count as "retryCount",
+      d.expires_at <= ${now} or ${isReminderWithdrawnSql(sql`d.reminder_id`)} as "isStale",
       d.reminder_id as "reminderId", d.expires_at as "expiresAt", n.id as "noticeId", n.kind, n.link, n.title,
       ${noticeBodySql} as body, case when ${noticeBodySql} <> n.body then n.actor_id end as "mentionedUserId"`,
 );
@@ -90,7 +93,9 @@ const insertRetries = defineStatement<{ id: number; failedTokens: string[]; dueA
 
 /** Returns the tokens for which the sender threw. */
 async function sendDelivery(context: JobContext, delivery: Delivery): Promise<string[]> {
-  const { id, pushToken, retryCount, kind, title, body, ...data } = delivery;
+  const { id, pushToken, retryCount, isStale, kind, title, body, ...data } = delivery;
+  if (isStale) return [];
+
   const recipients = await claimRecipientTokens(context, {
     noticeId: data.noticeId,
     pushToken,
@@ -124,8 +129,8 @@ export async function deliverPushes(jobContext: JobContext): Promise<void> {
     const [delivery] = await leaseNextDelivery(context, { leaseEndsAt: new Date(now.getTime() + LEASE_MS) });
     if (!delivery) return;
 
-    const { id, expiresAt, retryCount } = delivery;
-    const failedTokens = expiresAt > now ? await sendDelivery(context, delivery) : [];
+    const { id, retryCount } = delivery;
+    const failedTokens = await sendDelivery(context, delivery);
     const retryDelayMs = RETRY_DELAYS_MS[retryCount];
 
     await runTransaction(context, async (transaction) => {

@@ -11,6 +11,7 @@ import { runTransaction } from '../../database/transaction';
 import type { SessionContext } from '../../http/endpoint';
 import { generateSecret } from '../../secrets';
 import { PUSH_LIFETIME_MS } from '../notices/create-notices';
+import { isReminderWithdrawnSql } from '../reminders/reminder-queries';
 import type { PushData, PushSender } from './push-sender';
 
 // A revoked token matches no session, so nothing is written.
@@ -27,6 +28,7 @@ const selectMessages = defineStatement<{ sessionId: string }, PushMessage>(
     select id, title, body, notice_id as "noticeId", link, reminder_id as "reminderId"
     from push_messages
     where session_id = ${sessionId} and not is_acknowledged and expires_at > ${now}
+      and not ${isReminderWithdrawnSql(sql`reminder_id`)}
     order by sequence_number limit 50`,
 );
 

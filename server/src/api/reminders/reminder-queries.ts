@@ -46,6 +46,11 @@ function selectDeliverableSql(now: SQL): SQL {
     where target.starts_at > ${now} and (p.modules -> target.module_name)::boolean`;
 }
 
+/** True if `reminderId` names a reminder that a decline, a cancellation or a new time has since removed. */
+export function isReminderWithdrawnSql(reminderId: SQL): SQL {
+  return sql`(${reminderId} is not null and (select id from reminders where id = ${reminderId}) is null)`;
+}
+
 const selectUnsent = defineStatement<
   { userId: string; parishId?: string } & PageBounds<'remindAt' | 'id'>,
   ReminderRow
