@@ -101,11 +101,14 @@ export function rescheduleSeries<Occurrence extends LocalInterval>(
   { localStartsAt, localEndsAt }: Partial<LocalInterval>,
   rules: IntervalRules,
 ): Promise<(Interval & LocalInterval & { previous: Occurrence })[]> {
-  const hasTimeChange = localStartsAt !== undefined || localEndsAt !== undefined;
   const anchorInterval = {
     localStartsAt: localStartsAt ?? anchor.localStartsAt,
     localEndsAt: localEndsAt ?? anchor.localEndsAt,
   };
+  // Resending the anchor's current times must not reset an occurrence that was moved alone.
+  const hasTimeChange =
+    anchorInterval.localStartsAt !== anchor.localStartsAt ||
+    anchorInterval.localEndsAt !== anchor.localEndsAt;
   const intervals = occurrences.map((previous) => ({
     previous,
     ...(hasTimeChange

@@ -1,4 +1,4 @@
-import { ApiError, type RosteredSlot, type SeriesScope } from '@lucerna/contract';
+import type { RosteredSlot, SeriesScope } from '@lucerna/contract';
 import { inArray } from 'drizzle-orm';
 
 import type { UserContext } from '../../context';
@@ -9,7 +9,7 @@ import { transitionAssignment } from '../assignments/transition-assignment';
 import { getRosteredSlot } from './slot-queries';
 import { lockSlotScope } from './slot-scope';
 
-/** Cancelling a cancelled slot succeeds and changes nothing. */
+/** Skips the slots in `scope` that are already cancelled, so a repeat succeeds and changes nothing. */
 export async function cancelSlots(
   context: UserContext,
   slotId: string,
@@ -39,8 +39,6 @@ export async function cancelSlots(
           occurrences.map(({ id }) => id),
         ),
       );
-  }).catch((error: unknown) => {
-    if (!(error instanceof ApiError && error.code === 'slotCancelled')) throw error;
   });
   return getRosteredSlot(context, slotId);
 }

@@ -36,7 +36,7 @@ const selectOccupants = defineStatement<{ slotIds: string[] }, SlotOccupant>(
     where s.id = any(${slotIds}) and a.status <> 'declined'`,
 );
 
-/** Locks the slots in `scope`, and returns those that can still change. Throws if slot `slotId` cannot. */
+/** Locks the slots in `scope`, and returns those that can still change. Throws if slot `slotId` took place. */
 export async function lockSlotScope(
   transaction: OperationContext,
   slotId: string,
@@ -49,8 +49,7 @@ export async function lockSlotScope(
 
   const hasEnded = ({ endsAt }: Slot): boolean => Date.parse(endsAt) < transaction.now.getTime();
   const anchor = requireRow(lockedSlots.filter(({ id }) => id === slotId));
-  if (anchor.cancelledAt) throw new ApiError('slotCancelled');
-  if (hasEnded(anchor)) throw new ApiError('slotEnded');
+  if (!anchor.cancelledAt && hasEnded(anchor)) throw new ApiError('slotEnded');
 
   const occurrences = lockedSlots
     .filter((slot) => !slot.cancelledAt && !hasEnded(slot))

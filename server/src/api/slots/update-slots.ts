@@ -28,6 +28,9 @@ import { getSlot } from './slot-sql';
 
 type SlotChanges = ParsedRequest<typeof SLOT_ROUTES.updateSlot>['body'];
 
+// Only a description can exceed this. The limit keeps the notice's body within 2000 characters.
+const MAX_CHANGE_LENGTH = 900;
+
 /** The label and text of each value whose change is reported to the assignees. */
 const REPORTED_VALUES: Record<string, (slot: Slot) => string> = {
   Time: formatLocalInterval,
@@ -41,7 +44,10 @@ const REPORTED_VALUES: Record<string, (slot: Slot) => string> = {
 function describeChanges(previous: Slot, current: Slot): string {
   return Object.entries(REPORTED_VALUES)
     .filter(([, formatValue]) => formatValue(previous) !== formatValue(current))
-    .map(([label, formatValue]) => `${label}: now ${formatValue(current)} (was ${formatValue(previous)})`)
+    .map(([label, formatValue]) => {
+      const text = `now ${formatValue(current)} (was ${formatValue(previous)})`;
+      return `${label}: ${text.length <= MAX_CHANGE_LENGTH ? text : 'changed. Open your assignment to read them'}`;
+    })
     .join('\n');
 }
 
@@ -94,6 +100,7 @@ export function updateSlots(
 ): Promise<RosteredSlot> {
   return runSchedulingTransaction(context, changes, async (transaction, timeZone) => {
     const series = await lockSlotScope(transaction, slotId, scope);
+    if (series.anchor.cancelledAt) throw new ApiError('slotCancelled');
 
     for (const { previous, startsAt, endsAt } of await rescheduleSeries(transaction, series, changes, {
       timeZone,
