@@ -8,9 +8,10 @@ import {
   type PageQuery,
   type ParsedRequest,
 } from '@lucerna/contract';
-import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, eq, exists, isNull, or, type SQL, sql } from 'drizzle-orm';
 
 import type { OperationContext, UserContext } from '../../context';
+import { assignments } from '../../database/schema/assignments';
 import { ministries } from '../../database/schema/ministries';
 import { slots } from '../../database/schema/slots';
 import { isModuleOnSql } from '../../database/sql-fragments';
@@ -130,9 +131,13 @@ export function deleteMinistry(context: OperationContext, ministryId: string): P
   return runTransaction(context, async ({ database }) => {
     // The lock waits for any transaction that is inserting a slot.
     await database.select().from(ministries).where(eq(ministries.id, ministryId)).for('update');
+    // Deletion cascades, so it would erase a cancelled slot's history and its assignees' notices.
+    const hasAssignments = exists(
+      database.select().from(assignments).where(eq(assignments.slotId, slots.id)),
+    );
     const slotCount = await database.$count(
       slots,
-      and(eq(slots.ministryId, ministryId), isNull(slots.cancelledAt)),
+      and(eq(slots.ministryId, ministryId), or(isNull(slots.cancelledAt), hasAssignments)),
     );
     if (slotCount > 0) throw new ApiError('ministryInUse');
     await database.delete(ministries).where(eq(ministries.id, ministryId));
