@@ -5,6 +5,18 @@ import { OperatorError } from './operator-error';
 const MIN_SECRET_LENGTH = 32;
 const MIN_SECRET_DISTINCT_CHARACTERS = 8;
 
+const proxySchema = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+]);
+const proxyListSchema = z
+  .string()
+  .transform((text) => text.split(/\s*,\s*/))
+  .pipe(z.array(proxySchema));
+
 const environmentSchema = z
   .object({
     DATABASE_URL: z
@@ -17,7 +29,12 @@ const environmentSchema = z
     }),
     HOST: z.string().default('127.0.0.1'),
     PORT: z.coerce.number('must be an integer from 0 to 65535').int().min(0).max(65535).default(3000),
-    TRUST_PROXY: z.union([z.stringbool(), z.string()]).default(false),
+    TRUST_PROXY: z
+      .union(
+        [z.stringbool(), proxyListSchema],
+        'must be true, false, or a comma-separated list of addresses and CIDR ranges',
+      )
+      .default(false),
     LOG_LEVEL: z
       .string()
       .toLowerCase()

@@ -1,10 +1,8 @@
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
-import swagger from '@fastify/swagger';
-import { ApiError } from '@lucerna/contract';
+import { ApiError, MEDIA_ROUTES } from '@lucerna/contract';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 
 import { registerAuthPages } from './api/auth/auth-pages';
 import { ENDPOINTS } from './api/endpoints';
@@ -14,6 +12,7 @@ import { createAccessTokenCodec } from './http/access-tokens';
 import { PUBLIC_ROUTE_OPTIONS, registerAuthentication, registerEndpoint } from './http/endpoint';
 import { sendError } from './http/error-handler';
 import { createLoggerOptions } from './http/logging';
+import { registerOpenApi } from './http/openapi';
 import { registerValidation } from './http/validation';
 import { createJobRunner, type JobRunner } from './jobs/job-runner';
 
@@ -45,16 +44,7 @@ async function createApp({ logLevel, trustProxy }: ServerConfig): Promise<Fastif
   // The pages use relative URLs only, so upgrading requests would only break a debug build's HTTP.
   await app.register(helmet, { contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } });
   await app.register(rateLimit, { global: false });
-  await app.register(swagger, {
-    openapi: {
-      openapi: '3.1.0',
-      info: { title: 'Lucerna API', version: '1' },
-      components: {
-        securitySchemes: { bearerAuth: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } },
-      },
-    },
-    transform: jsonSchemaTransform,
-  });
+  await registerOpenApi(app);
   return app;
 }
 
@@ -67,10 +57,15 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   const app = await createApp(config);
 
   registerValidation(app);
-  await app.register(multipart);
   registerAuthentication(app, endpointDependencies);
 
-  for (const endpoint of ENDPOINTS) registerEndpoint(app, endpointDependencies, endpoint);
+  for (const endpoint of ENDPOINTS) {
+    await app.register(async (routeScope) => {
+      // A JSON route with this plugin would read a multipart body as empty.
+      if (endpoint.route === MEDIA_ROUTES.uploadMedia) await routeScope.register(multipart);
+      registerEndpoint(routeScope, endpointDependencies, endpoint);
+    });
+  }
   await app.register((pageScope) => registerAuthPages(pageScope, dependencies));
 
   app.get('/openapi.json', PUBLIC_ROUTE_OPTIONS, () => app.swagger());

@@ -38,7 +38,8 @@ class RouteLogController extends LogController {
 
 export function createLoggerOptions(level: string): FastifyServerOptions {
   return {
-    logger: { level, serializers: { err: serializeError } },
+    // At trace level, @fastify/multipart logs the request's headers as `busboyOptions`.
+    logger: { level, serializers: { err: serializeError }, redact: ['busboyOptions'] },
     logController: new RouteLogController({ disableRequestLogging: true }),
   };
 }
