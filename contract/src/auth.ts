@@ -7,7 +7,14 @@ export const SIGN_IN_PAGE_PATH = '/sign-in';
 /** The hosted page redirects here, with the single-use code in the `code` query parameter. */
 export const SIGN_IN_COMPLETE_PATH = '/sign-in-complete';
 
+// A copied address can carry invisible direction marks, and phone keyboards curl apostrophes.
 export const emailSchema = createLineSchema(254, 'Enter your email')
+  .overwrite((text) =>
+    text
+      .replace(/\p{Cf}/gu, '')
+      .replace(/’/g, "'")
+      .trim(),
+  )
   .toLowerCase()
   .regex(/^[^\s@,;<>]+@[^\s@,;<>.]+(\.[^\s@,;<>.]+)+$/, 'Enter an email like name@example.org');
 

@@ -22,7 +22,9 @@ export function createLineSchema(maxLength: number, requiredMessage?: string): z
 
 /** Multi-line text with LF line ends. Required if `requiredMessage` is set. */
 export function createTextSchema(maxLength: number, requiredMessage?: string): z.ZodString {
-  const schema = z.string(requiredMessage).overwrite((text) => text.replace(/\r\n?/g, '\n'));
+  const schema = z
+    .string(requiredMessage)
+    .overwrite((text) => text.replace(/\r\n?|[\v\f\u2028\u2029]/g, '\n'));
   return limitText(schema, maxLength).min(requiredMessage ? 1 : 0, requiredMessage);
 }
 

@@ -62,6 +62,11 @@ const parishMemberSchema = z.object({
 });
 export type ParishMember = z.output<typeof parishMemberSchema>;
 
+/** Unlike `Number`, does not read blank text as 0. */
+export function parseCoordinate(value: number | string): number {
+  return String(value).trim() === '' ? NaN : Number(value);
+}
+
 const latitudeSchema = z.number('Enter a number from -90 to 90').min(-90).max(90);
 const longitudeSchema = z.number('Enter a number from -180 to 180').min(-180).max(180);
 
@@ -86,8 +91,8 @@ export const PARISH_ROUTES = {
     summary: 'Search parishes by name or city; nearest first when lat and lng are given',
     query: searchQuerySchema
       .extend({
-        lat: z.coerce.number<number>().pipe(latitudeSchema).optional(),
-        lng: z.coerce.number<number>().pipe(longitudeSchema).optional(),
+        lat: z.preprocess(parseCoordinate, latitudeSchema).optional(),
+        lng: z.preprocess(parseCoordinate, longitudeSchema).optional(),
       })
       .refine(({ lat, lng }) => lat === undefined || lng !== undefined, {
         path: ['lng'],

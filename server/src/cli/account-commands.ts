@@ -1,4 +1,10 @@
-import { displayNameSchema, emailSchema, idSchema, parishProfileSchema } from '@lucerna/contract';
+import {
+  displayNameSchema,
+  emailSchema,
+  idSchema,
+  parishProfileSchema,
+  parseCoordinate,
+} from '@lucerna/contract';
 import { Command } from 'commander';
 import { eq } from 'drizzle-orm';
 import * as z from 'zod';
@@ -42,8 +48,8 @@ const createParishCommand = new Command('create-parish')
   .requiredOption('--time-zone <zone>', 'IANA name, such as America/New_York')
   .requiredOption('--admin-email <email>')
   .option('--admin-name <name>', 'name of a new account', 'Parish office')
-  .option('--lat <degrees>', 'latitude, for "Near me"', Number)
-  .option('--lng <degrees>', 'longitude, for "Near me"', Number)
+  .option('--lat <degrees>', 'latitude, for "Near me"', parseCoordinate)
+  .option('--lng <degrees>', 'longitude, for "Near me"', parseCoordinate)
   .option('--existing-account', 'accept an account that already has --admin-email')
   .action((options: unknown) => {
     const { adminEmail, adminName, existingAccount, ...profile } = parseOptions(createParishSchema, options);

@@ -1,3 +1,4 @@
+import { ApiError } from '@lucerna/contract';
 import type * as z from 'zod';
 
 import { systemClock } from '../clock';
@@ -11,6 +12,13 @@ export interface CommandContext extends OperationContext {
   config: ServerConfig;
 }
 
+function createOptionError(issues: [optionName: string, message: string][]): OperatorError {
+  const formatFlag = (optionName: string): string => `--${optionName.replace(/[A-Z]/g, '-$&').toLowerCase()}`;
+  return new OperatorError(
+    issues.map(([optionName, message]) => `${formatFlag(optionName)}: ${message}`).join('; '),
+  );
+}
+
 /** Runs `command` on the migrated database of the server's settings. */
 export async function runCommand<Result>(
   command: (context: CommandContext) => Promise<Result>,
@@ -20,6 +28,10 @@ export async function runCommand<Result>(
   try {
     await migrateDatabase(database);
     return await command({ config, database, now: systemClock.getCurrentTime() });
+  } catch (error) {
+    throw error instanceof ApiError && error.body.fields
+      ? createOptionError(Object.entries(error.body.fields))
+      : error;
   } finally {
     await database.$client.end();
   }
@@ -29,9 +41,5 @@ export async function runCommand<Result>(
 export function parseOptions<Schema extends z.ZodType>(schema: Schema, options: unknown): z.output<Schema> {
   const result = schema.safeParse(options);
   if (result.success) return result.data;
-
-  const formatFlag = (optionName: string): string => `--${optionName.replace(/[A-Z]/g, '-$&').toLowerCase()}`;
-  throw new OperatorError(
-    result.error.issues.map(({ path, message }) => `${formatFlag(String(path[0]))}: ${message}`).join('; '),
-  );
+  throw createOptionError(result.error.issues.map(({ path, message }) => [String(path[0]), message]));
 }

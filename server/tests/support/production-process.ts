@@ -77,3 +77,7 @@ export async function terminateProcessConnections(database: PooledDatabase) {
   );
   return rowCount;
 }
+
+export function readPasswordLink(commandOutput: string) {
+  return String(/https:\/\/lucerna\.example\.org\/\S+/.exec(commandOutput));
+}

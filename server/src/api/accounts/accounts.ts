@@ -10,6 +10,7 @@ import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import type { OperationContext, UserContext } from '../../context';
 import { users } from '../../database/schema/accounts';
 import { assignments } from '../../database/schema/assignments';
+import { idempotencyKeys } from '../../database/schema/infrastructure';
 import { defineStatement, requireRow } from '../../database/statement';
 import { formatInstantSql } from '../../database/sql-fragments';
 import { runTransaction } from '../../database/transaction';
@@ -79,5 +80,9 @@ export function deleteAccount(context: UserContext): Promise<void> {
       .set({ declineComment: null })
       .where(and(eq(assignments.userId, userId), isNotNull(assignments.declineComment)));
     await database.delete(users).where(eq(users.id, userId));
+    // The stored response to a campaign's creation holds its coordinator's name.
+    await database
+      .delete(idempotencyKeys)
+      .where(sql`${idempotencyKeys.response} ->> 'coordinatorId' = ${userId}`);
   });
 }

@@ -11,9 +11,9 @@ import type { OperationContext, ServerDependencies } from '../../context';
 import { PUBLIC_ROUTE_OPTIONS } from '../../http/endpoint';
 import { convertToApiError } from '../../http/error-handler';
 import { resolveServerPath } from '../../server-path';
-import { redeemPasswordLink, SET_PASSWORD_PATH } from './password-links';
-import { verifyCredentials } from './passwords';
-import { isSingleUseTokenValid, issueSingleUseToken } from './single-use-tokens';
+import { isPasswordLinkValid, redeemPasswordLink, SET_PASSWORD_PATH } from './password-links';
+import { runWithPassword } from './passwords';
+import { issueSingleUseToken } from './single-use-tokens';
 
 const FONT_FILES = {
   heading: '@fontsource/playfair-display/files/playfair-display-latin-800-normal.woff2',
@@ -79,8 +79,11 @@ export async function registerAuthPages(
     SIGN_IN_PAGE_PATH,
     createFormOptions('sign-in', AUTH_ROUTES.logIn.body),
     async ({ body, ip }, reply) => {
-      const userId = await verifyCredentials(createContext(), body, ip);
-      const { token } = await issueSingleUseToken(createContext(), { purpose: 'sign_in', userId });
+      const { token } = await runWithPassword(
+        createContext(),
+        { ...body, clientAddress: ip },
+        (transaction, userId) => issueSingleUseToken(transaction, { purpose: 'sign_in', userId }),
+      );
       return reply.redirect(`.${SIGN_IN_COMPLETE_PATH}?code=${token}`, 303);
     },
   );
@@ -94,7 +97,7 @@ export async function registerAuthPages(
 
   app.get(SET_PASSWORD_PATH, PUBLIC_ROUTE_OPTIONS, async ({ query }, reply) => {
     const { token } = tokenSchema.parse(query);
-    return (await isSingleUseTokenValid(createContext(), 'set_password', token))
+    return (await isPasswordLinkValid(createContext(), token))
       ? sendPage(reply, 'set-password', { token })
       : sendPage(reply.code(410), 'message', EXPIRED_LINK_MESSAGE);
   });

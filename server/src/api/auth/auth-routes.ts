@@ -1,10 +1,9 @@
-import { ApiError, AUTH_ROUTES } from '@lucerna/contract';
+import { AUTH_ROUTES } from '@lucerna/contract';
 
 import { defineEndpoint } from '../../http/endpoint';
 import { createUser } from '../accounts/accounts';
-import { changePassword, hashPassword, verifyCredentials } from './passwords';
-import { createSession, revokeSession, rotateRefreshToken } from './sessions';
-import { consumeSingleUseToken } from './single-use-tokens';
+import { changePassword, hashPassword, runWithPassword } from './passwords';
+import { createSession, exchangeSignInCode, revokeSession, rotateRefreshToken } from './sessions';
 
 export const authEndpoints = [
   defineEndpoint(
@@ -16,14 +15,12 @@ export const authEndpoints = [
         await createUser(context, { ...profile, passwordHash: await hashPassword(password) }),
       ),
   ),
-  defineEndpoint(AUTH_ROUTES.logIn, { scope: 'public' }, async (context, { body, ip }) =>
-    createSession(context, await verifyCredentials(context, body, ip)),
+  defineEndpoint(AUTH_ROUTES.logIn, { scope: 'public' }, (context, { body, ip }) =>
+    runWithPassword(context, { ...body, clientAddress: ip }, createSession),
   ),
-  defineEndpoint(AUTH_ROUTES.exchangeSignInCode, { scope: 'public' }, async (context, { body }) => {
-    const record = await consumeSingleUseToken(context, 'sign_in', body.code);
-    if (!record) throw new ApiError('signInRequired');
-    return createSession(context, record.userId);
-  }),
+  defineEndpoint(AUTH_ROUTES.exchangeSignInCode, { scope: 'public' }, (context, { body }) =>
+    exchangeSignInCode(context, body.code),
+  ),
   defineEndpoint(AUTH_ROUTES.refreshTokens, { scope: 'public' }, (context, { body }) =>
     rotateRefreshToken(context, body.refreshToken),
   ),

@@ -6,7 +6,12 @@ import { memberships } from '../../database/schema/parishes';
 import { runTransaction } from '../../database/transaction';
 import { ACTOR_NAME, createPersonalNotices } from '../notices/create-notices';
 import { setPassword } from './passwords';
-import { consumeSingleUseToken, issueSingleUseToken } from './single-use-tokens';
+import {
+  consumeSingleUseToken,
+  findSingleUseToken,
+  issueSingleUseToken,
+  type TokenRecord,
+} from './single-use-tokens';
 
 export const SET_PASSWORD_PATH = '/set-password';
 
@@ -65,6 +70,18 @@ export function issueMemberPasswordLink(
   });
 }
 
+async function isIssuerAuthorized(
+  context: OperationContext,
+  { issuerParishId, userId }: TokenRecord,
+): Promise<boolean> {
+  return !issuerParishId || isResettableByParish(context, issuerParishId, userId);
+}
+
+export async function isPasswordLinkValid(context: OperationContext, token: string): Promise<boolean> {
+  const record = await findSingleUseToken(context, 'set_password', token);
+  return record !== undefined && isIssuerAuthorized(context, record);
+}
+
 /** Returns false if `token` is unknown, used or expired, or its account has gained roles since it was issued. */
 export function redeemPasswordLink(
   context: OperationContext,
@@ -73,12 +90,7 @@ export function redeemPasswordLink(
 ): Promise<boolean> {
   return runTransaction(context, async (transaction) => {
     const record = await consumeSingleUseToken(transaction, 'set_password', token);
-    if (!record) return false;
-    if (
-      record.issuerParishId &&
-      !(await isResettableByParish(transaction, record.issuerParishId, record.userId))
-    )
-      return false;
+    if (!record || !(await isIssuerAuthorized(transaction, record))) return false;
     await setPassword(transaction, record.userId, password);
     return true;
   });

@@ -14,6 +14,12 @@ const ATTEMPT_WINDOW_MS = 15 * MINUTE_MS;
 const MAX_ATTEMPTS_PER_ADDRESS = 10;
 const MAX_ATTEMPTS_PER_ACCOUNT = 100;
 
+interface PasswordAttempt {
+  email: string;
+  password: string;
+  clientAddress: string;
+}
+
 const incrementAttemptCount = defineStatement<{ keyHash: string; expiresAt: Date }, { attemptCount: number }>(
   ({ keyHash, expiresAt, now }) => sql`
     insert into password_attempts as stored (key_hash, attempt_count, expires_at)
@@ -29,12 +35,11 @@ export function hashPassword(password: string): Promise<string> {
   return hash(password);
 }
 
-/** Returns the user id. Attempts are limited per account, so a shared address does not lock out other users. */
-export async function verifyCredentials(
+/** Attempts are limited per account, so a shared address does not lock out other users. */
+async function verifyCredentials(
   context: OperationContext,
-  { email, password }: { email: string; password: string },
-  clientAddress: string,
-): Promise<string> {
+  { email, password, clientAddress }: PasswordAttempt,
+): Promise<{ userId: string; passwordHash: string }> {
   const { database, now } = context;
   const [user] = await database
     .select({ id: users.id, passwordHash: users.passwordHash })
@@ -62,7 +67,25 @@ export async function verifyCredentials(
       limits.map(({ keyHash }) => keyHash),
     ),
   );
-  return user.id;
+  return { userId: user.id, passwordHash: user.passwordHash };
+}
+
+/** Verifies `attempt`, then runs `operation` under the user's row lock, unless the password changed in between. */
+export async function runWithPassword<Context extends OperationContext, Result>(
+  context: Context,
+  attempt: PasswordAttempt,
+  operation: (transaction: Context, userId: string) => Promise<Result>,
+): Promise<Result> {
+  const { userId, passwordHash } = await verifyCredentials(context, attempt);
+  return runTransaction(context, async (transaction) => {
+    const rows = await transaction.database
+      .select({ id: users.id })
+      .from(users)
+      .where(and(eq(users.id, userId), eq(users.passwordHash, passwordHash)))
+      .for('no key update');
+    if (rows.length === 0) throw new ApiError('wrongCredentials');
+    return operation(transaction, userId);
+  });
 }
 
 /** Stores the password, and revokes the user's single-use tokens and every session but `retainedSessionId`. */
@@ -94,10 +117,11 @@ export async function changePassword(
     await database.select({ email: users.email }).from(users).where(eq(users.id, userId)),
   );
   try {
-    await verifyCredentials(context, { email, password: currentPassword }, clientAddress);
+    await runWithPassword(context, { email, password: currentPassword, clientAddress }, (transaction) =>
+      setPassword(transaction, userId, newPassword, sessionId),
+    );
   } catch (error) {
     const isMismatch = error instanceof ApiError && error.code === 'wrongCredentials';
     throw isMismatch ? createFieldError('currentPassword', 'This is not your current password') : error;
   }
-  await setPassword(context, userId, newPassword, sessionId);
 }

@@ -9,6 +9,7 @@ import { runTransaction } from '../../database/transaction';
 import type { Identity } from '../../http/access-tokens';
 import type { PublicContext } from '../../http/endpoint';
 import { generateSecret, hashText } from '../../secrets';
+import { consumeSingleUseToken } from './single-use-tokens';
 
 const REFRESH_TOKEN_LIFETIME_MS = 60 * DAY_MS;
 
@@ -42,6 +43,14 @@ export function createSession(context: PublicContext, userId: string): Promise<T
   return runTransaction(context, (transaction) =>
     issueTokens(transaction, { userId, sessionId: randomUUID() }, 0),
   );
+}
+
+export function exchangeSignInCode(context: PublicContext, code: string): Promise<TokenPair> {
+  return runTransaction(context, async (transaction) => {
+    const record = await consumeSingleUseToken(transaction, 'sign_in', code);
+    if (!record) throw new ApiError('signInRequired');
+    return createSession(transaction, record.userId);
+  });
 }
 
 export async function rotateRefreshToken(context: PublicContext, refreshToken: string): Promise<TokenPair> {

@@ -5,7 +5,7 @@ import type { OperationContext } from '../../context';
 import { singleUseTokens } from '../../database/schema/auth';
 import { generateSecret, hashText } from '../../secrets';
 
-type TokenRecord = typeof singleUseTokens.$inferSelect;
+export type TokenRecord = typeof singleUseTokens.$inferSelect;
 type TokenPurpose = TokenRecord['purpose'];
 
 const LIFETIMES_MS: Record<TokenPurpose, number> = { sign_in: MINUTE_MS, set_password: DAY_MS };
@@ -28,12 +28,16 @@ export async function issueSingleUseToken(
   return { token, expiresAt };
 }
 
-export async function isSingleUseTokenValid(
+export async function findSingleUseToken(
   { database, now }: OperationContext,
   purpose: TokenPurpose,
   token: string,
-): Promise<boolean> {
-  return (await database.$count(singleUseTokens, matchToken(now, purpose, token))) > 0;
+): Promise<TokenRecord | undefined> {
+  const [record] = await database
+    .select()
+    .from(singleUseTokens)
+    .where(matchToken(now, purpose, token));
+  return record;
 }
 
 export async function consumeSingleUseToken(

@@ -58,7 +58,7 @@ async function validateReferences(
   ) {
     throw createFieldError('coordinatorId', 'Choose a member of this parish');
   }
-  if (imageKey) await retainImage(transaction, imageKey);
+  if (imageKey) await retainImage(transaction, transaction.access.parishId, imageKey);
 }
 
 function assertDateOrder({ startsOn, endsOn }: Pick<CampaignInput, 'startsOn' | 'endsOn'>): void {

@@ -1,5 +1,5 @@
 import { ApiError, createFieldError, DAY_MS } from '@lucerna/contract';
-import { and, eq, notExists } from 'drizzle-orm';
+import { and, eq, ne, notExists } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import sharp from 'sharp';
 
@@ -74,8 +74,20 @@ export async function getImage({ database }: OperationContext, key: string): Pro
     .content;
 }
 
-export async function retainImage({ database }: OperationContext, key: string): Promise<void> {
-  const { rowCount } = await database.update(media).set({ expiresAt: null }).where(eq(media.key, key));
+/** Throws a field error if the image does not exist, or a campaign of another parish uses it. */
+export async function retainImage(
+  { database }: OperationContext,
+  parishId: string,
+  key: string,
+): Promise<void> {
+  const otherParishCampaigns = database
+    .select()
+    .from(campaigns)
+    .where(and(eq(campaigns.imageKey, key), ne(campaigns.parishId, parishId)));
+  const { rowCount } = await database
+    .update(media)
+    .set({ expiresAt: null })
+    .where(and(eq(media.key, key), notExists(otherParishCampaigns)));
   if (rowCount === 0) throw createFieldError('imageKey', 'Choose the image again');
 }
 

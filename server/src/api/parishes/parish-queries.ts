@@ -70,6 +70,8 @@ export function searchParishes(
     selectMatchingParishes(context, {
       ...query,
       ...bounds,
+      // "St.Mary's" finds "St. Mary Parish".
+      q: query.q.replace(/\.|['’]s(?!\p{L})/giu, ' '),
       lat: roundCoordinate(query.lat),
       lng: roundCoordinate(query.lng),
     }),

@@ -1,4 +1,4 @@
-import { createFieldError, type LocalInterval } from '@lucerna/contract';
+import { ApiError, createFieldError, type LocalInterval } from '@lucerna/contract';
 import { eq, sql } from 'drizzle-orm';
 
 import type { OperationContext } from '../../context';
@@ -24,8 +24,19 @@ const lockFutureSlots = defineStatement<{ parishId: string }, FutureOccurrence>(
   ({ parishId, now }) => sql`
     select s.id, ${selectIntervalSql('s')}
     from parishes p join ministries m on m.parish_id = p.id join slots s on s.ministry_id = m.id
-    where p.id = ${parishId} and s.starts_at > ${now}
+    where p.id = ${parishId} and s.starts_at > ${now} and s.cancelled_at is null
     order by s.id for no key update of s`,
+);
+
+// A cancelled slot cannot be edited, so a nonexistent local time is shifted instead of refused.
+const moveCancelledSlots = defineStatement<{ parishId: string; timeZone: string }>(
+  ({ parishId, timeZone, now }) => {
+    const startsAt = sql`s.starts_at at time zone p.time_zone at time zone ${timeZone}`;
+    return sql`
+    update slots s set starts_at = ${startsAt}, ends_at = ${startsAt} + (s.ends_at - s.starts_at)
+    from parishes p join ministries m on m.parish_id = p.id
+    where p.id = ${parishId} and s.ministry_id = m.id and s.starts_at > ${now} and s.cancelled_at is not null`;
+  },
 );
 
 const selectFutureEvents = defineStatement<{ parishId: string }, FutureOccurrence>(
@@ -62,7 +73,13 @@ export async function moveToTimeZone(
     table: typeof slots | typeof events,
     occurrences: FutureOccurrence[],
   ): Promise<string[]> => {
-    for (const { id, startsAt, endsAt } of await resolveIntervals(transaction, occurrences, { timeZone })) {
+    const intervals = await resolveIntervals(transaction, occurrences, { timeZone }).catch(
+      (error: unknown) => {
+        if (!(error instanceof ApiError)) throw error;
+        throw createFieldError('timeZone', `${error.message}. Move the slot or event at that time first`);
+      },
+    );
+    for (const { id, startsAt, endsAt } of intervals) {
       await transaction.database.update(table).set({ startsAt, endsAt }).where(eq(table.id, id));
     }
     return occurrences.map(({ id }) => id);
@@ -72,6 +89,7 @@ export async function moveToTimeZone(
     transaction,
     await moveOccurrences(slots, await lockFutureSlots(transaction, { parishId })),
   );
+  await moveCancelledSlots(transaction, { parishId, timeZone });
   const eventIds = await moveOccurrences(events, await selectFutureEvents(transaction, { parishId }));
   await resetEventReminders(transaction, { eventIds });
 }
