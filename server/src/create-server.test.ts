@@ -1,15 +1,17 @@
+import type pg from 'pg';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { createAuthHeaders } from '../tests/support/auth-requests';
 import { createTestUser, setUpTestServer } from '../tests/support/test-server';
 import { ENDPOINTS } from './api/endpoints';
 import { createServer } from './create-server';
+import { connectDatabase } from './database/connection';
 
 const server = await setUpTestServer();
 const user = await createTestUser(server);
 
-async function createApp() {
-  const { app } = await createServer(server);
+async function createApp(database = server.database) {
+  const { app } = await createServer({ ...server, database });
   onTestFinished(() => app.close());
   return app;
 }
@@ -25,6 +27,18 @@ test('a route with no access policy stops the start', async () => {
   expect(() => app.get('/unprotected', () => ({}))).toThrow(
     'Route GET /unprotected declares no config.accessPolicy',
   );
+});
+
+test('/health answers 503 when a database connection stops responding, and then replaces it', async () => {
+  const database = await connectDatabase(server.config.databaseUrl);
+  onTestFinished(() => database.$client.end());
+  const app = await createApp(database);
+  database.$client.once('acquire', (client) =>
+    (client as pg.PoolClient & pg.Client).connection.stream.pause(),
+  );
+
+  expect((await app.inject('/health')).statusCode).toBe(503);
+  expect((await app.inject('/health')).statusCode).toBe(200);
 });
 
 test('/openapi.json describes every endpoint, with its body, response and need for a token', async () => {

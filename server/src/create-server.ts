@@ -18,6 +18,7 @@ import { createJobRunner, type JobRunner } from './jobs/job-runner';
 
 const MAX_BODY_BYTES = 64 * 1024;
 const REQUEST_TIMEOUT_MS = 120_000;
+const HEALTH_TIMEOUT_MS = 5000;
 
 export interface Server {
   app: FastifyInstance;
@@ -70,7 +71,8 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
 
   app.get('/openapi.json', PUBLIC_ROUTE_OPTIONS, () => app.swagger());
   app.get('/health', PUBLIC_ROUTE_OPTIONS, async () => {
-    await database.$client.query('select 1').catch(() => Promise.reject(new ApiError('unavailable')));
+    const query = { text: 'select 1', query_timeout: HEALTH_TIMEOUT_MS };
+    await database.$client.query(query).catch(() => Promise.reject(new ApiError('unavailable')));
     return { status: 'ok' };
   });
 
