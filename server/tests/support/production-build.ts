@@ -8,6 +8,7 @@ export const BUILD_DIRECTORY = resolveServerPath('.cache');
 
 /** Vitest's global set-up. */
 export default function buildServer() {
-  execFileSync('npm', ['run', 'build', '--', `--outdir=${BUILD_DIRECTORY}`], { cwd: resolveServerPath('') });
+  const npmArguments = ['run', 'build', '--', `--outdir=${BUILD_DIRECTORY}`];
+  execFileSync('npm', npmArguments, { cwd: resolveServerPath('') });
   return () => rmSync(BUILD_DIRECTORY, { recursive: true, force: true });
 }
