@@ -1,0 +1,100 @@
+import { formatLocalDate, formatLocalTime, type Page, type RosteredSlot } from '@lucerna/contract';
+import { memo, type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { PagedResource } from '../store/use-resource';
+import { layoutStyles } from '../theme';
+import { formatMonth, getAdjacentMonth } from '../utilities/dates';
+import { formatCount, joinDetails } from '../utilities/text';
+import { useAppNavigation } from '../utilities/use-app-navigation';
+import { useCurrentTime } from '../utilities/use-current-time';
+import { AppText } from '../widgets/AppText';
+import { Button } from '../widgets/Button';
+import { Card } from '../widgets/Card';
+import { ProgressBar } from '../widgets/ProgressBar';
+import { Chevron } from '../widgets/rows';
+import { SectionedList } from '../widgets/SectionedList';
+import { PeriodStepper } from '../widgets/selectors';
+import { formatStaffingSummary, getStaffingLabel, listAssigneeNames } from './staffing';
+
+const StaffingCard = memo(({ slot }: { slot: RosteredSlot }): ReactElement => {
+  const navigation = useAppNavigation();
+  const { label, color } = getStaffingLabel(slot, useCurrentTime());
+
+  return (
+    <Card onPress={() => navigation.navigate('SlotDetail', { slotId: slot.id })}>
+      <View style={layoutStyles.wrappingRow}>
+        <View style={styles.slotText}>
+          <AppText variant="title">{slot.title}</AppText>
+          <AppText variant="detail">
+            {joinDetails(formatLocalTime(slot.localStartsAt), slot.communityName)}
+          </AppText>
+        </View>
+        <View style={layoutStyles.row}>
+          <AppText variant="detail" color={color}>
+            {label}
+          </AppText>
+          <Chevron />
+        </View>
+      </View>
+      <ProgressBar fraction={1 - slot.remainingCapacity / slot.places} color={color} />
+      <AppText variant="detail">{listAssigneeNames(slot, { marksAbsence: true }).join(', ')}</AppText>
+    </Card>
+  );
+});
+
+interface MonthSlotListProps {
+  slots: PagedResource<Page<RosteredSlot>>;
+  month: string;
+  today: string;
+  onMonthChange: (month: string) => void;
+}
+
+export const MonthSlotList = ({ slots, month, today, onMonthChange }: MonthSlotListProps): ReactElement => {
+  const [showsEarlierDays, setShowsEarlierDays] = useState(false);
+  const monthSlots = slots.data?.items ?? [];
+  const upcomingSlots = monthSlots.filter(({ localEndsAt }) => localEndsAt >= today);
+  const visibleSlots = showsEarlierDays || upcomingSlots.length === 0 ? monthSlots : upcomingSlots;
+  const hiddenCount = monthSlots.length - visibleSlots.length;
+
+  return (
+    <>
+      <PeriodStepper
+        title={formatMonth(month)}
+        unitName="month"
+        onStep={(direction) => onMonthChange(getAdjacentMonth(month, direction))}
+      />
+      <SectionedList
+        key={month}
+        resource={slots}
+        items={visibleSlots}
+        getItemKey={({ id }) => id}
+        getSectionTitle={({ localStartsAt }) => formatLocalDate(localStartsAt)}
+        renderItem={(slot) => <StaffingCard slot={slot} />}
+        header={
+          <View>
+            <AppText variant="detail" isCentered>
+              {monthSlots.length > 0 && !slots.hasNextPage && formatStaffingSummary(monthSlots)}
+            </AppText>
+            {hiddenCount > 0 && (
+              <Button
+                variant="link"
+                label={`Show ${formatCount(hiddenCount, 'earlier slot')}`}
+                onPress={() => setShowsEarlierDays(true)}
+              />
+            )}
+          </View>
+        }
+        emptyState={{
+          icon: 'calendar-outline',
+          title: 'No slots this month',
+          message: 'Tap + to add one, or a weekly series.',
+        }}
+      />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  slotText: { flexGrow: 1, flexBasis: 150 },
+});
