@@ -75,7 +75,8 @@ export const MINISTRY_ROUTES = {
   createMinistry: {
     method: 'POST',
     path: '/parishes/:id/ministries',
-    summary: 'Create a ministry',
+    summary: 'Create a ministry. Honours Idempotency-Key',
+    acceptsIdempotencyKey: true,
     params: idParamsSchema,
     body: ministryInputSchema,
     response: ministrySchema,

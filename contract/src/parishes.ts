@@ -128,7 +128,8 @@ export const PARISH_ROUTES = {
   createCommunity: {
     method: 'POST',
     path: '/parishes/:id/communities',
-    summary: 'Add a community',
+    summary: 'Add a community. Honours Idempotency-Key',
+    acceptsIdempotencyKey: true,
     params: idParamsSchema,
     body: communityInputSchema,
     response: communitySchema,

@@ -68,6 +68,7 @@ export type Assignee = z.output<typeof assigneeSchema>;
 
 const rosteredSlotSchema = slotSchema.extend({
   requiresApproval: z.boolean().describe('Whether the caller’s take would wait for a coordinator'),
+  isCoordinator: z.boolean().describe('Whether the caller coordinates the slot’s ministry'),
   assignments: z.array(assigneeSchema),
 });
 export type RosteredSlot = z.output<typeof rosteredSlotSchema>;
@@ -136,7 +137,9 @@ export const SLOT_ROUTES = {
         .array(
           z.object({
             id: z.string(),
+            parishId: z.string(),
             name: z.string(),
+            autoApprove: z.boolean(),
             isCoordinator: z.boolean(),
             joinRequestCount: z.number(),
           }),

@@ -55,7 +55,7 @@ export async function buildPreview(outputDirectory: string): Promise<void> {
   await build({
     ...createViteConfig(),
     mode: process.env.NODE_ENV,
-    build: { outDir: outputDirectory, emptyOutDir: true },
+    build: { outDir: outputDirectory, emptyOutDir: true, minify: process.env.NODE_ENV !== 'development' },
   });
 }
 

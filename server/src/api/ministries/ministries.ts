@@ -1,12 +1,13 @@
 import {
   ApiError,
-  type Home,
   type Ministry,
   type MINISTRY_ROUTES,
   type MinistryDetail,
   type Page,
   type PageQuery,
   type ParsedRequest,
+  type RouteResponse,
+  type SLOT_ROUTES,
 } from '@lucerna/contract';
 import { and, eq, exists, isNull, or, type SQL, sql } from 'drizzle-orm';
 
@@ -60,10 +61,11 @@ const selectParishMinistries = defineStatement<
 /** The ministries in which the user is an active member. */
 export const listOwnMinistries = defineStatement<
   { userId: string; parishId?: string },
-  Home['coordinatedMinistries'][number] & { isCoordinator: boolean; isServeOn: boolean }
+  RouteResponse<typeof SLOT_ROUTES.listSlots>['ministries'][number] & { isServeOn: boolean }
 >(
   ({ userId, parishId }) => sql`
-    select m.id, m.name, own.is_coordinator as "isCoordinator", ${isModuleOnSql('serve')} as "isServeOn",
+    select m.id, m.parish_id as "parishId", m.name, m.auto_approve as "autoApprove",
+      own.is_coordinator as "isCoordinator", ${isModuleOnSql('serve')} as "isServeOn",
       (
         select count(*)::int from ministry_members
         where own.is_coordinator and ministry_id = m.id and status = 'requested'

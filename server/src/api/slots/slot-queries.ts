@@ -17,12 +17,12 @@ import { listOwnMinistries } from '../ministries/ministries';
 import { remainingCapacitySql, slotColumns, slotJoins } from './slot-sql';
 
 type SlotQuery = ParsedRequest<typeof SLOT_ROUTES.listSlots>['query'];
-/** `isCoordinator` is null unless the viewer is an active member of the slot's ministry. */
-type UnredactedSlot = RosteredSlot & { isCoordinator: boolean | null };
+type UnredactedSlot = RosteredSlot & { isVolunteer: boolean };
 
 function selectRosteredSlotsSql(slotSource: SQL, viewerId: SQL): SQL {
   return sql`
-    select ${slotColumns}, ${requiresApprovalSql} as "requiresApproval", viewer.is_coordinator as "isCoordinator",
+    select ${slotColumns}, ${requiresApprovalSql} as "requiresApproval",
+      viewer.id is not null as "isVolunteer", viewer.is_coordinator is true as "isCoordinator",
       (
         select coalesce(json_agg(assignee), '[]')
         from (
@@ -68,13 +68,13 @@ const selectSlotPage = defineStatement<
 });
 
 /** A coordinator sees every assignment. A volunteer sees their own, and the names of rostered teammates. */
-function redactAssignments({ isCoordinator, ...slot }: UnredactedSlot, viewerId: string): RosteredSlot {
-  if (isCoordinator) return slot;
+function redactAssignments({ isVolunteer, ...slot }: UnredactedSlot, viewerId: string): RosteredSlot {
+  if (slot.isCoordinator) return slot;
 
   const assignments = slot.assignments.flatMap((assignee): Assignee[] => {
     const { id, userId, displayName, status } = assignee;
     if (userId === viewerId) return [assignee];
-    if (isCoordinator === null || !ROSTERED_STATUSES.includes(status)) return [];
+    if (!isVolunteer || !ROSTERED_STATUSES.includes(status)) return [];
     const hiddenFields = {
       phone: null,
       updatedAt: null,
