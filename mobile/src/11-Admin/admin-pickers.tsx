@@ -39,13 +39,11 @@ export const TimeZonePicker = ({
     .split(/[\s_/,]+/);
   const matches =
     timeZones.data?.items.filter((name) => terms.every((term) => name.toLowerCase().includes(term))) ?? [];
-  const results = matches
-    .slice(0, MAX_PICKER_RESULTS)
-    .map((name): ActionRowProps => ({
-      icon: 'globe-outline',
-      label: formatTimeZone(name),
-      onPress: () => onChange(name),
-    }));
+  const results = matches.slice(0, MAX_PICKER_RESULTS).map((name): ActionRowProps => ({
+    icon: 'globe-outline',
+    label: formatTimeZone(name),
+    onPress: () => onChange(name),
+  }));
 
   return (
     <SearchPicker
@@ -99,10 +97,11 @@ export const CampaignImagePicker = ({
   const sendWrite = useSendWrite();
 
   const uploadImage = async (): Promise<void> => {
-    const file = await imagePicker.pickImage();
+    // Each platform's FormData accepts the kind of file that its own picker returns.
+    const file = (await imagePicker.pickImage()) as Blob | null;
     if (!file) return;
     const formData = new FormData();
-    formData.append('file', file as Blob);
+    formData.append('file', file);
     onChange((await sendWrite(MEDIA_ROUTES.uploadMedia, {}, { formData })).key);
   };
 

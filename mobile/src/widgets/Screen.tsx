@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { useNavigationState, useRoute } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
@@ -54,7 +54,7 @@ const ScreenHeader = ({ title = '', action }: HeaderProps): ReactElement => {
 };
 
 export const Screen = ({ title, action, header, footer, children }: ScreenProps): ReactElement => {
-  const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const hasTabBar = use(TabBarLayoutContext) !== undefined;
 
   return (
     <SafeAreaView edges={hasTabBar ? ['top', 'left', 'right'] : undefined} style={styles.screen}>

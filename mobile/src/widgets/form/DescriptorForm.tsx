@@ -52,12 +52,12 @@ export const DescriptorForm = <Values extends object, Schema extends z.ZodType>(
   const findFieldName = (errorName: unknown): string | undefined =>
     fields.find((field) => (field.errorName ?? field.name) === errorName)?.name;
 
-  const { control, handleSubmit, setError, setFocus, formState } = useForm<FieldValues>({
-    defaultValues,
+  const untypedDefaults: FieldValues = defaultValues;
+  const { control, handleSubmit, setError, setFocus, formState } = useForm({
+    defaultValues: untypedDefaults,
     resolver: (formValues) => {
       const errors: FieldErrors = {};
-      for (const { path, message } of schema.safeParse(convertValues(formValues as Values)).error?.issues ??
-        []) {
+      for (const { path, message } of schema.safeParse(convertValues(formValues)).error?.issues ?? []) {
         errors[findFieldName(path[0]) ?? String(path[0])] ??= { type: 'schema', message };
       }
       return Object.keys(errors).length > 0 ? { values: {}, errors } : { values: formValues, errors: {} };
@@ -107,7 +107,7 @@ export const DescriptorForm = <Values extends object, Schema extends z.ZodType>(
         <Controller
           key={descriptor.name}
           control={control}
-          name={descriptor.name as string}
+          name={descriptor.name}
           render={({ field, fieldState }) => {
             const nextFieldName: string | undefined = visibleFields[index + 1]?.name;
             return (
@@ -115,7 +115,7 @@ export const DescriptorForm = <Values extends object, Schema extends z.ZodType>(
                 <FieldControl
                   descriptor={descriptor}
                   values={values}
-                  value={field.value}
+                  value={field.value as unknown}
                   hasError={fieldState.invalid}
                   inputRef={field.ref}
                   onChange={(value) => {
