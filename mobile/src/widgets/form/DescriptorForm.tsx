@@ -57,7 +57,8 @@ export const DescriptorForm = <Values extends object, Schema extends z.ZodType>(
     defaultValues: untypedDefaults,
     resolver: (formValues) => {
       const errors: FieldErrors = {};
-      for (const { path, message } of schema.safeParse(convertValues(formValues)).error?.issues ?? []) {
+      for (const { path, message } of schema.safeParse(convertValues(formValues as Values)).error?.issues ??
+        []) {
         errors[findFieldName(path[0]) ?? String(path[0])] ??= { type: 'schema', message };
       }
       return Object.keys(errors).length > 0 ? { values: {}, errors } : { values: formValues, errors: {} };
