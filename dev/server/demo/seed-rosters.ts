@@ -59,7 +59,7 @@ async function seedAssignment(
   const body = { allowOverlap: true };
 
   clock.setCurrentTime(Math.min(startsAt - 10 * DAY_MS, Date.now() - 2 * DAY_MS));
-  if (!autoApprove && daysAhead > 5) {
+  if (!autoApprove && daysAhead > 14) {
     await volunteer.callRoute(ASSIGNMENT_ROUTES.takeSlot, { ...slotRequest, body });
     return;
   }
@@ -68,7 +68,7 @@ async function seedAssignment(
     body: { userIds: [volunteer.id] },
   });
   const params = { id: String(items[0]?.id) };
-  if (daysAhead > 5 && (turnIndex % memberNames.length) % 4 === 0) return;
+  if (daysAhead > 9 && (turnIndex % memberNames.length) % 4 === 0) return;
   if (turnIndex % 13 === 4) {
     await volunteer.callRoute(ASSIGNMENT_ROUTES.declineAssignment, {
       params,
