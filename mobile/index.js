@@ -1,9 +1,18 @@
-/**
- * @format
- */
-
 import { AppRegistry } from 'react-native';
-import App from './App';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { name as appName } from './app.json';
+import { App } from './src/App';
+import { syncInBackground } from './src/background-sync';
+import { registerBackgroundFetch } from './src/native/background-fetch';
+import { createNativeServices } from './src/native/create-native-services';
 
-AppRegistry.registerComponent(appName, () => App);
+const services = createNativeServices();
+
+const Root = () => (
+  <GestureHandlerRootView>
+    <App services={services} />
+  </GestureHandlerRootView>
+);
+
+AppRegistry.registerComponent(appName, () => Root);
+registerBackgroundFetch(() => syncInBackground(services));

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { WebView, type WebViewNavigation } from 'react-native-webview';
 import type { AuthWebViewProps } from '../services/device-services';
@@ -14,7 +14,6 @@ export const AuthWebView = ({
   onLoadEnd,
   onLoadError,
 }: AuthWebViewProps): ReactElement | null => {
-  const reportedUrlRef = useRef<string | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
 
   const handleFailure = (): void => {
@@ -23,9 +22,7 @@ export const AuthWebView = ({
   };
 
   const handleNavigation = (navigation: WebViewNavigation): void => {
-    // The library reports each URL twice, and the code in the final URL is valid once.
-    if (navigation.url === reportedUrlRef.current || navigation.url === 'about:blank') return;
-    reportedUrlRef.current = navigation.url;
+    if (navigation.url === 'about:blank') return;
     // Android loads a URL without approval for a POST, or if JavaScript does not answer in 250 ms.
     if (isUrlAllowed(navigation.url)) onUrlChange(navigation.url);
     else handleFailure();

@@ -33,7 +33,7 @@ export const DateTimeInput = ({
         aria-label={accessibilityLabel}
         aria-valuetext={value}
         onPress={openPicker}
-        style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+        style={({ pressed }) => pressed && styles.pressed}
       >
         {children}
       </Pressable>
@@ -50,6 +50,5 @@ export const DateTimeInput = ({
 };
 
 const styles = StyleSheet.create({
-  button: { minHeight: 48, justifyContent: 'center' },
   pressed: { opacity: 0.7 },
 });

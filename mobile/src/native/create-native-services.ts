@@ -1,4 +1,4 @@
-import { API_BASE_URL } from '@env';
+import { API_BASE_URL } from 'react-native-dotenv';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 import type { DeviceServices } from '../services/device-services';
 import { AuthWebView } from './AuthWebView';

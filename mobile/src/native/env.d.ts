@@ -1,4 +1,4 @@
-/** react-native-dotenv inlines these values at build time. */
-declare module '@env' {
+/** The Babel plugin replaces imports of this module with values from the build environment. */
+declare module 'react-native-dotenv' {
   export const API_BASE_URL: string;
 }

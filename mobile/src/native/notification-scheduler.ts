@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import notifee, { AlarmType, AndroidStyle, TriggerType, type Notification } from 'react-native-notify-kit';
 import type { LocalNotification, NotificationScheduler } from '../services/device-services';
+import { colors } from '../theme';
 import { NOTIFICATION_CHANNEL } from './notification-channel';
 import { notificationPermission } from './notification-permission';
 
@@ -22,6 +23,7 @@ const prepareNotification = async ({ id, title, body, link }: LocalNotification)
     // On iOS, createChannel does nothing and the library ignores the `android` options.
     channelId: await notifee.createChannel(NOTIFICATION_CHANNEL),
     smallIcon: 'ic_notification',
+    color: colors.accent,
     pressAction: { id: 'default' },
     showTimestamp: true,
     // The library rejects this style if `text` is empty.
