@@ -65,6 +65,18 @@ const ParishCalendar = ({ membership: { parish, role } }: { membership: UserMemb
     ) ?? [];
   const toggleFilters = (): void => setFilters(filters ? null : { type: null, communityId: null });
 
+  const stepMonth = (direction: 1 | -1): void => {
+    const adjacentMonth = getAdjacentMonth(month, direction);
+    setSelectedDate(adjacentMonth === getMonth(today) ? today : `${adjacentMonth}-01`);
+  };
+
+  const getEmptyMessage = (): string => {
+    if (isMonthView) return 'Days with events have a dot. Tap one to see them.';
+    return query.type || query.communityId
+      ? 'No event matches these filters.'
+      : 'Celebrations, meetings and activities will appear here.';
+  };
+
   return (
     <Screen
       title="Calendar"
@@ -75,13 +87,7 @@ const ParishCalendar = ({ membership: { parish, role } }: { membership: UserMemb
       }}
     >
       <SegmentedControl options={VIEW_OPTIONS} value={view} onChange={setView} />
-      {isMonthView && (
-        <PeriodStepper
-          title={formatMonth(month)}
-          unitName="month"
-          onStep={(direction) => setSelectedDate(`${getAdjacentMonth(month, direction)}-01`)}
-        />
-      )}
+      {isMonthView && <PeriodStepper title={formatMonth(month)} unitName="month" onStep={stepMonth} />}
       <SectionedList
         key={view}
         resource={events}
@@ -124,15 +130,15 @@ const ParishCalendar = ({ membership: { parish, role } }: { membership: UserMemb
         emptyState={{
           icon: 'calendar-outline',
           title: 'Nothing scheduled',
-          message: isMonthView
-            ? 'Days with events have a dot.'
-            : 'Celebrations, meetings and activities will appear here.',
+          message: getEmptyMessage(),
         }}
       />
       {role === 'admin' && (
         <FloatingAddButton
           label="Add event"
-          onPress={() => navigation.navigate('EventForm', { initialDate: selectedDate })}
+          onPress={() =>
+            navigation.navigate('EventForm', { initialDate: isMonthView ? selectedDate : today })
+          }
         />
       )}
     </Screen>

@@ -23,13 +23,16 @@ export const CampaignDetailScreen = ({
   const resource = useResource(CAMPAIGN_ROUTES.getCampaign, { params });
   const { role, userId } = useMembership(resource.data?.parishId);
   const contactName = resource.data?.coordinatorName ?? 'the parish office';
+  const receivesOffers = resource.data?.coordinatorId
+    ? resource.data.coordinatorId === userId
+    : role === 'admin';
 
   const offerHelp = async (): Promise<void> => {
     await sendWrite(CAMPAIGN_ROUTES.recordCampaignInterest, { params });
     showToast(`Thank you. We have told ${contactName}`);
   };
 
-  const footer = resource.data?.isOpen && !resource.data.isInterested && (
+  const footer = resource.data?.isOpen && !resource.data.isInterested && !receivesOffers && (
     <>
       <AppText
         variant="detail"
@@ -59,7 +62,7 @@ export const CampaignDetailScreen = ({
             <View>
               <InfoRow icon="document-text-outline" label="About" value={campaign.description} />
               <InfoRow icon="person-outline" label="Coordinator" value={campaign.coordinatorName} />
-              {(campaign.coordinatorId ? campaign.coordinatorId === userId : role === 'admin') && (
+              {receivesOffers && (
                 <ActionRow
                   icon="people-outline"
                   label="See who offered to help"

@@ -14,7 +14,7 @@ export const CampaignImage = ({ imageKey }: { imageKey: string | null }): ReactE
   const [failedKey, setFailedKey] = useState<string | null>(null);
 
   return (
-    <View aria-hidden style={styles.imageFrame}>
+    <View aria-hidden testID="image-placeholder" style={styles.imageFrame}>
       <Icon name="heart-outline" size={56} />
       {imageKey !== null && imageKey !== failedKey && (
         <Image

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useMembership } from '../store/store-hooks';
 import { useSendWrite } from '../store/use-send-write';
 import type { StackScreenProps } from '../types/routes';
-import { Button } from '../widgets/Button';
 import type { FieldDescriptor } from '../widgets/form/field-descriptor';
 import { FormScreen } from '../widgets/form/FormScreen';
 import { useShowSheet } from '../widgets/sheet-context';
@@ -14,24 +13,20 @@ const COMMUNITY_FIELDS: FieldDescriptor<{ name: string; address: string }>[] = [
   { name: 'address', label: 'Address (optional)', type: 'text' },
 ];
 
-export const CommunityFormScreen = ({
-  navigation,
-  route,
-}: StackScreenProps<'CommunityForm'>): ReactElement => {
+export const CommunityFormScreen = ({ route }: StackScreenProps<'CommunityForm'>): ReactElement => {
   const { community } = route.params;
   const sendWrite = useSendWrite();
   const showSheet = useShowSheet();
   const { parishId } = useMembership();
 
-  const confirmDeletion = ({ id, name }: Community): void =>
+  const confirmDeletion = ({ id, name }: Community, closeForm: () => void): void =>
     showSheet({
       title: `Delete ${name}?`,
       message: 'Its slots, events and ministries are kept, but will no longer show this place.',
       buttons: [
         {
           label: 'Delete community',
-          onPress: () =>
-            sendWrite(PARISH_ROUTES.deleteCommunity, { params: { id } }).then(() => navigation.goBack()),
+          onPress: () => sendWrite(PARISH_ROUTES.deleteCommunity, { params: { id } }).then(() => closeForm()),
         },
       ],
     });
@@ -53,10 +48,12 @@ export const CommunityFormScreen = ({
           );
         closeForm();
       }}
-    >
-      {community && (
-        <Button variant="outline" label="Delete community" onPress={() => confirmDeletion(community)} />
-      )}
-    </FormScreen>
+      secondaryAction={
+        community && {
+          label: 'Delete community',
+          onPress: (closeForm) => confirmDeletion(community, closeForm),
+        }
+      }
+    />
   );
 };

@@ -34,7 +34,7 @@ function createEventFields({ communities }: ParishDetail, isNew: boolean): Field
     { name: 'title', label: 'Title', type: 'text' },
     { name: 'type', label: 'Type', type: 'choice', options: EVENT_TYPE_OPTIONS },
     ...TIME_FIELDS,
-    { name: 'endDate', label: 'Last day, if it lasts several', type: 'date', isClearable: true },
+    { name: 'endDate', label: 'Last day (for an event of several days)', type: 'date', isClearable: true },
     { name: 'place', label: 'Place (optional)', type: 'text' },
     createCommunityField(communities),
     { name: 'description', label: 'Description (optional)', type: 'multiline' },
@@ -66,12 +66,18 @@ export const EventFormScreen = ({ route }: StackScreenProps<'EventForm'>): React
       convertValues={convertScheduleValues}
       submitLabel="Save"
       onSubmit={async (body, { idempotencyKey, closeForm }) => {
+        const changedFields = pickChangedFields(body, event ?? {});
+        if (Object.keys(changedFields).length === 0) {
+          closeForm();
+          return;
+        }
+
         const saveEvent = async (scope: SeriesScope): Promise<void> => {
           if (event)
             await sendWrite(EVENT_ROUTES.updateEvent, {
               params: { id: event.id },
               query: { scope },
-              body: pickChangedFields(body, event),
+              body: changedFields,
             });
           else
             await sendWrite(

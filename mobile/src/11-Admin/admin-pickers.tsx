@@ -92,6 +92,7 @@ export const CampaignImagePicker = ({
   label,
   values: { imageKey },
   onChange,
+  trackRequest,
 }: CustomControlProps<{ imageKey: string | null }>): ReactElement => {
   const { imagePicker } = useDeviceServices();
   const sendWrite = useSendWrite();
@@ -102,7 +103,9 @@ export const CampaignImagePicker = ({
     if (!file) return;
     const formData = new FormData();
     formData.append('file', file);
-    onChange((await sendWrite(MEDIA_ROUTES.uploadMedia, {}, { formData })).key);
+    await trackRequest(
+      sendWrite(MEDIA_ROUTES.uploadMedia, {}, { formData }).then(({ key }) => onChange(key)),
+    );
   };
 
   return (

@@ -80,7 +80,8 @@ const LINK_TARGETS = new Map<string, LinkTarget>([
     'pray',
     {
       moduleName: 'liturgy',
-      openScreen: (navigation) => navigation.navigate('Tabs', { screen: 'Pray' }, { pop: true }),
+      openScreen: (navigation) =>
+        navigation.navigate('Tabs', { screen: 'Pray', params: { date: undefined } }, { pop: true }),
     },
   ],
   [

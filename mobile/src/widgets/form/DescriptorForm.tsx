@@ -32,6 +32,8 @@ export interface DescriptorFormProps<Values, Schema extends z.ZodType> {
   submitLabel: string;
   onSubmit: (body: z.output<Schema>, submission: FormSubmission) => Promise<unknown>;
   confirmsDiscard?: boolean;
+  /** A button under the submit button. */
+  secondaryAction?: { label: string; onPress: (closeForm: FormSubmission['closeForm']) => void };
 }
 
 export const DescriptorForm = <Values extends object, Schema extends z.ZodType>({
@@ -42,18 +44,21 @@ export const DescriptorForm = <Values extends object, Schema extends z.ZodType>(
   submitLabel,
   onSubmit,
   confirmsDiscard = true,
+  secondaryAction,
 }: DescriptorFormProps<Values, Schema>): ReactElement => {
   const navigation = useAppNavigation();
   const showSheet = useShowSheet();
   const [idempotencyKey] = useState(() => nanoid());
   const [failure, setFailure] = useState<RequestFailure>();
   const isClosing = useRef(false);
+  // Resolves to whether the request succeeded.
+  const pendingFieldRequest = useRef<Promise<boolean>>(null);
 
   const findFieldName = (errorName: unknown): string | undefined =>
     fields.find((field) => (field.errorName ?? field.name) === errorName)?.name;
 
   const untypedDefaults: FieldValues = defaultValues;
-  const { control, handleSubmit, setError, setFocus, formState } = useForm({
+  const { control, handleSubmit, setError, clearErrors, setFocus, formState } = useForm({
     defaultValues: untypedDefaults,
     resolver: (formValues) => {
       const errors: FieldErrors = {};
@@ -72,6 +77,19 @@ export const DescriptorForm = <Values extends object, Schema extends z.ZodType>(
     navigate();
   };
 
+  const trackFieldRequest = async (fieldName: string, request: Promise<unknown>): Promise<void> => {
+    clearErrors(fieldName);
+    pendingFieldRequest.current = request.then(
+      () => true,
+      (error: unknown) => {
+        setError(fieldName, { message: getRequestFailure(error).message });
+        return false;
+      },
+    );
+    await pendingFieldRequest.current;
+    pendingFieldRequest.current = null;
+  };
+
   const submitValues = async (formValues: FieldValues): Promise<void> => {
     try {
       await onSubmit(schema.parse(convertValues(formValues as Values)), { idempotencyKey, closeForm });
@@ -85,9 +103,9 @@ export const DescriptorForm = <Values extends object, Schema extends z.ZodType>(
     }
   };
 
-  const [submitForm, isSubmitting] = useAsyncAction(() => {
+  const [submitForm, isSubmitting] = useAsyncAction(async () => {
     setFailure(undefined);
-    return handleSubmit(submitValues)();
+    if ((await pendingFieldRequest.current) !== false) await handleSubmit(submitValues)();
   });
 
   usePreventRemove(confirmsDiscard && formState.isDirty, ({ data }) => {
@@ -122,6 +140,7 @@ export const DescriptorForm = <Values extends object, Schema extends z.ZodType>(
                   onChange={(value) => {
                     field.onChange(value);
                   }}
+                  trackRequest={(request) => trackFieldRequest(descriptor.name, request)}
                   onEnterKey={nextFieldName ? () => setFocus(nextFieldName) : submitForm}
                 />
                 <AppText variant="detail">
@@ -145,6 +164,13 @@ export const DescriptorForm = <Values extends object, Schema extends z.ZodType>(
         isBusy={isSubmitting}
         onPress={submitForm}
       />
+      {secondaryAction && (
+        <Button
+          variant="outline"
+          label={secondaryAction.label}
+          onPress={() => secondaryAction.onPress(closeForm)}
+        />
+      )}
     </View>
   );
 };

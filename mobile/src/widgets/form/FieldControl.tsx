@@ -10,7 +10,7 @@ import { IconButton } from '../icon-buttons';
 import { SwitchRow } from '../rows';
 import { ChipRow, ChoiceChips } from '../selectors';
 import { FieldFrame, TextField } from '../TextField';
-import type { FieldDescriptor, TextFieldType } from './field-descriptor';
+import type { CustomControlProps, FieldDescriptor, TextFieldType } from './field-descriptor';
 
 const VERBATIM_INPUT: TextInputProps = { autoCapitalize: 'none', autoCorrect: false };
 
@@ -26,13 +26,11 @@ const TEXT_INPUT_PROPS: Record<TextFieldType, TextInputProps> = {
   coordinate: { ...VERBATIM_INPUT, keyboardType: 'numbers-and-punctuation' },
 };
 
-interface FieldControlProps<Values> {
+interface FieldControlProps<Values> extends Omit<CustomControlProps<Values>, 'label'> {
   descriptor: FieldDescriptor<Values>;
-  values: Values;
   value: unknown;
   hasError: boolean;
   inputRef: Ref<TextInput>;
-  onChange: (value: unknown) => void;
   onEnterKey: () => void;
 }
 
@@ -43,6 +41,7 @@ export const FieldControl = <Values,>({
   hasError,
   inputRef,
   onChange,
+  trackRequest,
   onEnterKey,
 }: FieldControlProps<Values>): ReactElement => {
   const { DateTimeInput } = useDeviceServices();
@@ -50,7 +49,7 @@ export const FieldControl = <Values,>({
 
   switch (descriptor.type) {
     case 'custom':
-      return descriptor.renderControl({ label, values, onChange });
+      return descriptor.renderControl({ label, values, onChange, trackRequest });
     case 'switch':
       return <SwitchRow label={label} detail={descriptor.hint} value={value === true} onChange={onChange} />;
     case 'choice':

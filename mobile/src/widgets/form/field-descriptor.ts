@@ -9,6 +9,8 @@ export interface CustomControlProps<Values> {
   label: string;
   values: Values;
   onChange: (value: unknown) => void;
+  /** Registers a request that changes the field. Submission waits for it, and its failure shows under the field. */
+  trackRequest: (request: Promise<unknown>) => Promise<unknown>;
 }
 
 export type FieldDescriptor<Values> = {
