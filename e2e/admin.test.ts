@@ -1,7 +1,7 @@
-import { EVENT_ROUTES, PARISH_ROUTES, SLOT_ROUTES } from '@lucerna/contract';
+import { EVENT_ROUTES, NOTICE_ROUTES, PARISH_ROUTES, SLOT_ROUTES } from '@lucerna/contract';
 
-import { seedCommunity, seedEvent } from '../server/tests/support/parish-content';
-import { getButton, getVisibleText, tapButton, tapSheetButton } from './support/actions';
+import { grantAdminRole, seedCommunity, seedEvent } from '../server/tests/support/parish-content';
+import { getButton, getVisibleText, openLink, tapButton, tapSheetButton } from './support/actions';
 import {
   createParishioner,
   createTestMinistry,
@@ -163,4 +163,32 @@ test('markup, quotes, wildcards and emoji stay text in names, searches and paris
   await tapButtons(page, 'Back', 'Feast of');
   await expectHeading(page, `Feast of ${text}`);
   await expect(getVisibleText(page, message)).toBeVisible();
+});
+
+test('a form saves to the parish it opened in, after a notification switched to another', async ({
+  server,
+  openPhone,
+}) => {
+  const { id, admin } = await createTestParish(server);
+  const otherParish = await createTestParish(server, { name: 'St. Luke Parish' });
+  await admin.callRoute(PARISH_ROUTES.joinParish, { params: { id: otherParish.id } });
+  await grantAdminRole(otherParish, admin);
+  const notice = await otherParish.admin.callRoute(NOTICE_ROUTES.postNotice, {
+    body: { parishId: otherParish.id, title: 'Bulletin', body: 'Parish news', sendPush: true },
+  });
+  const page = await openPhone({ user: admin });
+
+  await tapButtons(page, 'Parish admin', 'Parish profile');
+  await fillFields(page, { City: 'Cambridge' });
+  await openLink(page, `lucerna://notices/${notice.id}?noticeId=${notice.id}`);
+  await expect
+    .poll(() => page.evaluate(() => Object.values(sessionStorage).join()))
+    .toContain(`"activeParishId":"${otherParish.id}"`);
+  await tapButtons(page, 'Back', 'Save');
+  await expectHeading(page, 'Parish admin');
+
+  expect((await admin.callRoute(PARISH_ROUTES.searchParishes)).items).toMatchObject([
+    { id, name: 'St. Brigid Parish', city: 'Cambridge' },
+    { id: otherParish.id, name: 'St. Luke Parish', city: 'Boston' },
+  ]);
 });

@@ -64,7 +64,7 @@ test('the list and the month view filter events by type and community', async ({
   await cards.click();
   await expectTexts(
     page,
-    'Tuesday, October 12, 7:00 – 8:30 PM',
+    'Tuesday, October 12, 2027 7:00 – 8:30 PM',
     /^Room 2$/,
     'Main Church',
     'The budget for 2028',
@@ -99,7 +99,7 @@ test('a reminder can be removed, follows a moved event and goes with a deleted o
   await tapButton(page, 'Edit event');
   await fillFields(page, { Date: '2027-10-13', Starts: '18:00' });
   await tapButton(page, 'Save');
-  await expectTexts(page, 'Wednesday, October 13, 6:00 – 8:30 PM', 'Your reminder', '1 hour before');
+  await expectTexts(page, 'Wednesday, October 13, 2027 6:00 – 8:30 PM', 'Your reminder', '1 hour before');
   await expectNotificationTimes(page, ['2027-10-13T17:00-04:00']);
 
   await tapButton(page, 'Delete event');

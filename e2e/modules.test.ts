@@ -1,4 +1,4 @@
-import { PARISH_ROUTES } from '@lucerna/contract';
+import { NOTICE_ROUTES, PARISH_ROUTES } from '@lucerna/contract';
 
 import { seedCampaign, seedEvent } from '../server/tests/support/parish-content';
 import { getButton, openLink, tapButton } from './support/actions';
@@ -96,4 +96,21 @@ test('each module toggle hides its tab or tile, answers its links and keeps its 
     await openLink(page, `lucerna://${name.toLowerCase()}`);
     await expectHeading(page, name);
   }
+});
+
+test('a notification opens Serve in its own parish while the active parish has Serve off', async ({
+  server,
+  openPhone,
+}) => {
+  const { id, admin } = await createTestParish(server);
+  await admin.callRoute(PARISH_ROUTES.updateParish, { params: { id }, body: { modules: { serve: false } } });
+  const servingParish = await createTestParish(server, { name: 'St. Luke Parish' });
+  await admin.callRoute(PARISH_ROUTES.joinParish, { params: { id: servingParish.id } });
+  const body = { parishId: servingParish.id, title: 'Help needed', body: 'A place opened', sendPush: true };
+  const notice = await servingParish.admin.callRoute(NOTICE_ROUTES.postNotice, { body });
+  const page = await openPhone({ user: admin });
+
+  await expect(page.getByRole('tab', { name: 'Serve' })).toBeHidden();
+  await openLink(page, `lucerna://serve/open?noticeId=${notice.id}`);
+  await expect(page.getByRole('tab', { name: 'Open positions', selected: true })).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { LITURGY_ROUTES } from '@lucerna/contract';
 
 import { getButton, selectTabs, tapButton } from './support/actions';
+import { setOffline } from './support/connectivity';
 import { createTestParish, expect, test } from './support/fixtures';
 import { expectHeading, expectTexts, getHeading } from './support/screen-steps';
 
@@ -47,4 +48,28 @@ test('Pray cites a reading that has no text, and says when a date has no reading
   await page.clock.setSystemTime('2033-11-08T15:00:00Z');
   await page.clock.fastForward('01:00');
   await expectHeading(page, 'Readings not yet available');
+});
+
+test('acceptance check 8: a viewed day shows offline, also after a restart, and tomorrow does not', async ({
+  server,
+  openPhone,
+}) => {
+  const page = await openPhone({ user: (await createTestParish(server)).admin });
+  await selectTabs(page, 'Pray');
+  await expectTexts(page, 'Go and do likewise');
+  await selectTabs(page, 'Home');
+  const expectOnlyToday = async () => {
+    await selectTabs(page, 'Pray');
+    await expectTexts(page, 'Today, October 4', 'You’re offline', 'Go and do likewise');
+    await tapButton(page, 'Next day');
+    await expectHeading(page, 'Not available offline');
+  };
+
+  await setOffline(page, true);
+  await expectOnlyToday();
+  await page.reload();
+  await expectOnlyToday();
+
+  await setOffline(page, false);
+  await expectTexts(page, 'Luke 10:38-42');
 });

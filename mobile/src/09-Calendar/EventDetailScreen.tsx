@@ -120,7 +120,7 @@ export const EventDetailScreen = ({ route }: StackScreenProps<'EventDetail'>): R
               <InfoRow
                 icon="time-outline"
                 label="When"
-                value={`${formatLocalDate(event.localStartsAt)}, ${formatEventTime(event)}`}
+                value={`${formatLocalDate(event.localStartsAt, 'EEEE, MMMM d, yyyy')}\n${formatEventTime(event)}`}
               />
               <InfoRow icon="location-outline" label="Where" value={event.place} />
               <InfoRow icon="home-outline" label="Community" value={event.communityName} />

@@ -29,7 +29,7 @@ export const MonthGrid = ({ today, selectedDate, countEvents, onSelect }: MonthG
         key={date}
         role="radio"
         aria-checked={date === selectedDate}
-        aria-label={`${formatLocalDate(date)}, ${formatCount(eventCount, 'event')}`}
+        aria-label={formatLocalDate(date) + (eventCount > 0 ? `, ${formatCount(eventCount, 'event')}` : '')}
         onPress={() => onSelect(date)}
         style={[styles.day, date === today && styles.today, date === selectedDate && styles.selectedDay]}
       >

@@ -1,7 +1,6 @@
 import { type Campaign, CAMPAIGN_ROUTES } from '@lucerna/contract';
 import type { ReactElement } from 'react';
 
-import { useMembership } from '../store/store-hooks';
 import { useSendWrite } from '../store/use-send-write';
 import type { StackScreenProps } from '../types/routes';
 import { pickChangedFields } from '../utilities/pick-changed-fields';
@@ -9,6 +8,7 @@ import { useParishToday } from '../utilities/use-current-time';
 import type { FieldDescriptor } from '../widgets/form/field-descriptor';
 import { FormScreen } from '../widgets/form/FormScreen';
 import { type CampaignCoordinator, CampaignCoordinatorPicker, CampaignImagePicker } from './admin-pickers';
+import { useFormMembership } from './use-form-membership';
 
 type CampaignValues = Pick<
   Campaign,
@@ -44,7 +44,7 @@ export const CampaignFormScreen = ({ route }: StackScreenProps<'CampaignForm'>):
   const { campaign } = route.params;
   const sendWrite = useSendWrite();
   const today = useParishToday();
-  const { parishId } = useMembership(campaign?.parishId);
+  const { parishId } = useFormMembership(campaign?.parishId);
   const {
     title = '',
     goalText = '',

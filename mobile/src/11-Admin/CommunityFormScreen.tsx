@@ -1,12 +1,12 @@
 import { type Community, PARISH_ROUTES } from '@lucerna/contract';
 import type { ReactElement } from 'react';
 
-import { useMembership } from '../store/store-hooks';
 import { useSendWrite } from '../store/use-send-write';
 import type { StackScreenProps } from '../types/routes';
 import type { FieldDescriptor } from '../widgets/form/field-descriptor';
 import { FormScreen } from '../widgets/form/FormScreen';
 import { useShowSheet } from '../widgets/sheet-context';
+import { useFormMembership } from './use-form-membership';
 
 const COMMUNITY_FIELDS: FieldDescriptor<{ name: string; address: string }>[] = [
   { name: 'name', label: 'Name', type: 'text', hint: 'For example, St. Anne Chapel.' },
@@ -17,7 +17,7 @@ export const CommunityFormScreen = ({ route }: StackScreenProps<'CommunityForm'>
   const { community } = route.params;
   const sendWrite = useSendWrite();
   const showSheet = useShowSheet();
-  const { parishId } = useMembership();
+  const { parishId } = useFormMembership();
 
   const confirmDeletion = ({ id, name }: Community, closeForm: () => void): void =>
     showSheet({

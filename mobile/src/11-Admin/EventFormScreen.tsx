@@ -8,7 +8,6 @@ import {
 import type { ReactElement } from 'react';
 
 import { EVENT_TYPE_OPTIONS } from '../09-Calendar/calendar-widgets';
-import { useMembership } from '../store/store-hooks';
 import { useSendWrite } from '../store/use-send-write';
 import type { StackScreenProps } from '../types/routes';
 import { pickChangedFields } from '../utilities/pick-changed-fields';
@@ -25,6 +24,7 @@ import {
 } from '../widgets/form/schedule-fields';
 import { useShowSheet } from '../widgets/sheet-context';
 import { showToast } from '../widgets/toasts';
+import { useFormMembership } from './use-form-membership';
 
 type EventValues = ScheduleValues &
   Pick<ParishEvent, 'title' | 'type' | 'place' | 'description' | 'communityId'>;
@@ -47,7 +47,7 @@ export const EventFormScreen = ({ route }: StackScreenProps<'EventForm'>): React
   const showSheet = useShowSheet();
   const today = useParishToday();
   const { event, initialDate = today } = route.params;
-  const { parish } = useMembership(event?.parishId);
+  const { parish } = useFormMembership(event?.parishId);
   const { title = '', type = 'celebration', place = '', description = '', communityId = null } = event ?? {};
 
   return (

@@ -1,17 +1,17 @@
 import { MINISTRY_ROUTES } from '@lucerna/contract';
 import type { ReactElement } from 'react';
 
-import { useMembership } from '../store/store-hooks';
 import { useSendWrite } from '../store/use-send-write';
 import type { StackScreenProps } from '../types/routes';
 import { pickChangedFields } from '../utilities/pick-changed-fields';
 import { FormScreen } from '../widgets/form/FormScreen';
 import { createCommunityField } from '../widgets/form/schedule-fields';
+import { useFormMembership } from './use-form-membership';
 
 export const MinistryFormScreen = ({ navigation, route }: StackScreenProps<'MinistryForm'>): ReactElement => {
   const { ministry } = route.params;
   const sendWrite = useSendWrite();
-  const { parish } = useMembership(ministry?.parishId);
+  const { parish } = useFormMembership(ministry?.parishId);
   const { name = '', description = '', communityId = null, autoApprove = true } = ministry ?? {};
 
   return (

@@ -1,12 +1,12 @@
 import { PARISH_ROUTES, parishProfileSchema } from '@lucerna/contract';
 import type { ReactElement } from 'react';
 
-import { useMembership } from '../store/store-hooks';
 import { useSendWrite } from '../store/use-send-write';
 import type { FieldDescriptor } from '../widgets/form/field-descriptor';
 import { FormScreen } from '../widgets/form/FormScreen';
 import { showToast } from '../widgets/toasts';
 import { TimeZonePicker } from './admin-pickers';
+import { useFormMembership } from './use-form-membership';
 
 const PARISH_FIELDS: FieldDescriptor<Record<'name' | 'city' | 'timeZone' | 'lat' | 'lng', string>>[] = [
   { name: 'name', label: 'Name', type: 'text' },
@@ -34,7 +34,7 @@ function parseCoordinate(text: string): number | null {
 
 export const ParishFormScreen = (): ReactElement => {
   const sendWrite = useSendWrite();
-  const { id, name, city, timeZone, lat, lng } = useMembership().parish;
+  const { id, name, city, timeZone, lat, lng } = useFormMembership().parish;
 
   return (
     <FormScreen

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { selectParish } from '../store/account-slice';
 import { useCurrentUser, useMembership, useStoreDispatch } from '../store/store-hooks';
 import { layoutStyles, SCREEN_MARGIN } from '../theme';
+import { joinDetails } from '../utilities/text';
 import { useAppNavigation } from '../utilities/use-app-navigation';
 import { AppText } from '../widgets/AppText';
 import { Avatar } from '../widgets/badges';
@@ -25,7 +26,7 @@ export const HomeHeader = ({ unreadCount }: { unreadCount: number }): ReactEleme
       menuItems: memberships.map(({ parish: { id, name, city } }) => ({
         icon: id === activeParish.id ? 'checkmark-circle' : 'ellipse-outline',
         label: name,
-        detail: city,
+        detail: joinDetails(city, id === activeParish.id && 'Selected'),
         onPress: () => dispatch(selectParish(id)),
       })),
     });

@@ -1,4 +1,4 @@
-import { NOTICE_ROUTES } from '@lucerna/contract';
+import { createLink, NOTICE_ROUTES } from '@lucerna/contract';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { type ReactElement, useEffect } from 'react';
 
@@ -27,14 +27,15 @@ function usePendingLink(): void {
   useEffect(() => {
     if (!pendingLink) return;
     dispatch(setPendingLink(null));
-    openLink(pendingLink);
 
     const noticeId = /\?noticeId=([\w-]+)$/.exec(pendingLink)?.[1];
+    // This link has no record id, so it opens only once the notice's parish is active.
+    const requiresParish = noticeId !== undefined && pendingLink.startsWith(createLink('openPositions'));
+    if (!requiresParish) openLink(pendingLink);
     if (noticeId)
-      sendWrite(NOTICE_ROUTES.markNoticeRead, { params: { id: noticeId } }).then(
-        ({ parishId }) => dispatch(selectParish(parishId)),
-        ignoreRequestError,
-      );
+      void sendWrite(NOTICE_ROUTES.markNoticeRead, { params: { id: noticeId } })
+        .then(({ parishId }) => dispatch(selectParish(parishId)), ignoreRequestError)
+        .then(() => requiresParish && openLink(pendingLink));
   }, [pendingLink, dispatch, openLink, sendWrite]);
 }
 
