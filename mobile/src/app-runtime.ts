@@ -3,6 +3,7 @@ import { refreshStoredAssignments } from './06-Serve/assignment-queries';
 import type { DeviceServices } from './services/device-services';
 import { createApiClient } from './store/api-client';
 import { type AppStore, createAppStore } from './store/create-store';
+import { persistStore } from './store/persistence';
 import { ignoreRequestError } from './store/request-error';
 import { reloadUser, signOut } from './store/session-thunks';
 import { invalidateServerData } from './store/sync-slice';
@@ -11,24 +12,34 @@ import { coalesceCalls } from './utilities/coalesce-calls';
 /** The state that the screens and a background task share. */
 export interface AppRuntime {
   store: AppStore;
+  rehydration: Promise<void>;
   notificationSync: NotificationSync;
   /** Refreshes what the device keeps: the account, My roster, Pending and the local reminders. Never rejects. */
   syncDeviceData: () => Promise<void>;
+  /** Resolves once every change, a sign-out included, has reached the device. Never rejects. */
+  flushDeviceData: () => Promise<void>;
 }
 
 const runtimesByServices = new WeakMap<DeviceServices, AppRuntime>();
 
 function createAppRuntime(services: DeviceServices): AppRuntime {
-  const apiClient = createApiClient(services, () => void store.dispatch(signOut()));
-  const store = createAppStore(services.keyValueStorage, apiClient);
+  let pendingSignOut = Promise.resolve();
+  const apiClient = createApiClient(services, () => {
+    pendingSignOut = store.dispatch(signOut());
+  });
+  const store = createAppStore(apiClient);
+  const { rehydration, flushState } = persistStore(store, services.keyValueStorage);
   const notificationSync = createNotificationSync(services, apiClient, () =>
     store.dispatch(invalidateServerData()),
   );
   const isSignedIn = (): boolean => store.getState().account.user !== null;
 
-  let wasSignedIn = false;
+  // Initially true, because the previous process may have ended in the middle of a sign-out.
+  let wasSignedIn = true;
+  let pendingCleanup = Promise.resolve();
   store.subscribe(() => {
-    if (wasSignedIn && !isSignedIn()) void notificationSync.clearNotifications();
+    if (!store.getState().isRehydrated) return;
+    if (wasSignedIn && !isSignedIn()) pendingCleanup = notificationSync.clearNotifications();
     wasSignedIn = isSignedIn();
   });
 
@@ -43,7 +54,12 @@ function createAppRuntime(services: DeviceServices): AppRuntime {
     ]);
   });
 
-  return { store, notificationSync, syncDeviceData };
+  const flushDeviceData = async (): Promise<void> => {
+    await pendingSignOut;
+    await Promise.all([pendingCleanup, flushState()]);
+  };
+
+  return { store, rehydration, notificationSync, syncDeviceData, flushDeviceData };
 }
 
 /** One runtime per `services`, so that two token refreshes never race within a process. */

@@ -4,7 +4,12 @@ import type { DeviceServices } from '../services/device-services';
 import type { ApiClient } from '../store/api-client';
 import { ignoreRequestError } from '../store/request-error';
 import { coalesceCalls } from '../utilities/coalesce-calls';
-import { claimReminderAlert, clearLocalReminders, reconcileLocalReminders } from './local-reminders';
+import {
+  clearLocalReminders,
+  hasDelayedReminder,
+  reconcileLocalReminders,
+  showNotificationOnce,
+} from './local-reminders';
 import { createOutboxPushGateway } from './push-gateway';
 
 /** No method rejects: a failed step is repeated by the next call. */
@@ -44,14 +49,12 @@ export function createNotificationSync(
 
   gateway.onMessage(async (message) => {
     const { id, reminderId, title, body } = message;
-    if (!reminderId || (await claimReminderAlert(services, reminderId))) {
-      await scheduler.showNotification({
-        id: reminderId ?? id,
-        title,
-        body,
-        link: getNotificationLink(message),
-      });
-    }
+    await showNotificationOnce(services, {
+      id: reminderId ?? id,
+      title,
+      body,
+      link: getNotificationLink(message),
+    });
     onPushMessage();
   });
 
@@ -66,6 +69,8 @@ export function createNotificationSync(
         const page = (await updateRegistration())
           ? await apiClient.sendRequest(REMINDER_ROUTES.listReminders, { query: { limit: MAX_PAGE_SIZE } })
           : null;
+        // The page omits sent and withdrawn reminders alike. A sent one must alert before it is cancelled.
+        if (page && (await hasDelayedReminder(services))) await gateway.fetchMessages();
         await reconcileLocalReminders(services, page?.items ?? []);
       }),
     clearNotifications: () =>

@@ -12,7 +12,7 @@ interface PushGateway {
 }
 
 interface OutboxPushGateway extends PushGateway {
-  /** Passes each waiting message to the listeners, then acknowledges it. */
+  /** Passes each waiting message to the listeners, then acknowledges it. If that fails, the message arrives again. */
   fetchMessages(): Promise<void>;
 }
 
@@ -22,8 +22,6 @@ export function createOutboxPushGateway(
   permission: DevicePermission,
 ): OutboxPushGateway {
   const listeners = new Set<MessageListener>();
-  // A message whose acknowledgement was lost arrives again.
-  const unacknowledgedIds = new Set<string>();
 
   return {
     async register() {
@@ -42,14 +40,12 @@ export function createOutboxPushGateway(
       const { items } = await apiClient.sendRequest(PUSH_ROUTES.listPushMessages);
       if (items.length === 0) return;
 
-      for (const message of items.filter(({ id }) => !unacknowledgedIds.has(id))) {
+      for (const message of items) {
         for (const listener of listeners) await listener(message);
-        unacknowledgedIds.add(message.id);
       }
       await apiClient.sendRequest(PUSH_ROUTES.acknowledgePushMessages, {
         body: { ids: items.map(({ id }) => id) },
       });
-      unacknowledgedIds.clear();
     },
   };
 }

@@ -29,19 +29,28 @@ export interface ApiClient {
     request?: HttpRequest,
   ): Promise<RouteResponse<Route>>;
   startSession(tokens: TokenPair): Promise<void>;
-  /** Removes the tokens from the device, and revokes them if the server is reachable. */
+  /** Aborts the session's requests, removes its tokens, and revokes them if the server is reachable. */
   endSession(): Promise<void>;
 }
 
-function convertAxiosError(error: unknown): never {
+/** After sign-out, every request of the session rejects, so that none can affect the next session. */
+interface Session {
+  abortController: AbortController;
+  accessToken?: Promise<string>;
+}
+
+function convertAxiosError(error: unknown, deadline: number): never {
+  if (axios.isCancel(error)) throw createSignedOutError();
   if (!axios.isAxiosError(error)) throw error;
   const errorBody = errorBodySchema.safeParse(error.response?.data).data;
   if (error.response && errorBody) {
     const { error: message, ...details } = errorBody;
     throw new RequestError({ status: error.response.status, message, ...details });
   }
+  // Android reports an expired timeout as an ordinary network error.
+  const isTimeout = error.code === AxiosError.ETIMEDOUT || Date.now() >= deadline;
   // A response in any other format comes from a proxy that could not reach the server.
-  throw createConnectionError(error.code === AxiosError.ETIMEDOUT ? 'timeout' : 'unreachable');
+  throw createConnectionError(isTimeout ? 'timeout' : 'unreachable');
 }
 
 function isUnauthorized(error: unknown): boolean {
@@ -58,47 +67,49 @@ export function createApiClient(
 ): ApiClient {
   const httpClient = axios.create({
     baseURL: apiBaseUrl,
-    timeout: REQUEST_TIMEOUT_MS,
     responseType: 'json',
     transitional: { clarifyTimeoutError: true, silentJSONParsing: false },
   });
-  // Replaced at sign-in and sign-out, so that a late response cannot affect the next session.
-  let session: { accessToken?: Promise<string> } = {};
+  let currentSession: Session = { abortController: new AbortController() };
 
   async function sendOnce<Route extends RouteDefinition>(
     route: Route,
     { params, query, body, idempotencyKey }: HttpRequest,
+    session?: Session,
     accessToken?: string,
   ): Promise<RouteResponse<Route>> {
     const isUpload = body instanceof FormData;
-    const response = await httpClient
-      .request<RouteResponse<Route>>({
+    const timeout = isUpload ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
+    const deadline = Date.now() + timeout;
+    const { data, status } = await httpClient
+      .request<unknown>({
         method: route.method,
         url: formatRoutePath(route, params),
         params: query,
         data: body,
-        timeout: isUpload ? UPLOAD_TIMEOUT_MS : undefined,
+        timeout,
+        signal: session?.abortController.signal,
         headers: {
           Authorization: accessToken && `Bearer ${accessToken}`,
           'Content-Type': isUpload ? 'multipart/form-data' : 'application/json',
           'Idempotency-Key': idempotencyKey,
         },
       })
-      .catch(convertAxiosError);
-    return response.data;
+      .catch((error: unknown) => convertAxiosError(error, deadline));
+    if (!data && status !== 204) throw createConnectionError('unreachable');
+    return data as RouteResponse<Route>;
   }
 
-  async function refreshAccessToken(owner: typeof session): Promise<string> {
+  async function refreshAccessToken(session: Session): Promise<string> {
     try {
       const refreshToken = await tokenStorage.readRefreshToken();
-      if (!refreshToken || owner !== session) throw createSignedOutError();
-      const tokens = await sendOnce(AUTH_ROUTES.refreshTokens, { body: { refreshToken } });
-      if (owner !== session) throw createSignedOutError();
+      if (!refreshToken) throw createSignedOutError();
+      const tokens = await sendOnce(AUTH_ROUTES.refreshTokens, { body: { refreshToken } }, session);
       await tokenStorage.writeRefreshToken(tokens.refreshToken);
       return tokens.accessToken;
     } catch (error) {
-      owner.accessToken = undefined;
-      if (owner === session && isUnauthorized(error)) onSessionExpired();
+      session.accessToken = undefined;
+      if (isUnauthorized(error) && !session.abortController.signal.aborted) onSessionExpired();
       throw error;
     }
   }
@@ -107,28 +118,29 @@ export function createApiClient(
     async sendRequest(route, request = {}) {
       if (route.path.startsWith('/auth/')) return sendOnce(route, request);
 
-      const owner = session;
-      const accessToken = (owner.accessToken ??= refreshAccessToken(owner));
-      const response = await sendOnce(route, request, await accessToken).catch(async (error: unknown) => {
-        if (!isUnauthorized(error)) throw error;
+      const session = currentSession;
+      const accessToken = (session.accessToken ??= refreshAccessToken(session));
+      return sendOnce(route, request, session, await accessToken).catch(async (error: unknown) => {
+        if (!isUnauthorized(error) || session.abortController.signal.aborted) throw error;
         // Requests that were refused with the same token share one refresh.
-        if (owner.accessToken === accessToken) owner.accessToken = undefined;
-        return sendOnce(route, request, await (owner.accessToken ??= refreshAccessToken(owner)));
+        if (session.accessToken === accessToken) session.accessToken = undefined;
+        return sendOnce(route, request, session, await (session.accessToken ??= refreshAccessToken(session)));
       });
-      if (owner !== session) throw createSignedOutError();
-      return response;
     },
 
     async startSession({ accessToken, refreshToken }) {
-      session = { accessToken: Promise.resolve(accessToken) };
+      currentSession = { abortController: new AbortController(), accessToken: Promise.resolve(accessToken) };
       await tokenStorage.writeRefreshToken(refreshToken);
     },
 
     async endSession() {
-      const refreshToken = await tokenStorage.readRefreshToken();
-      session = {};
-      await tokenStorage.clearRefreshToken();
+      currentSession.abortController.abort();
+      // A refresh can still be writing its token.
+      await currentSession.accessToken?.catch(ignoreRequestError);
+      // An unreadable token cannot be revoked, but must not prevent the sign-out.
+      const refreshToken = await tokenStorage.readRefreshToken().catch(() => null);
       if (refreshToken) sendOnce(AUTH_ROUTES.logOut, { body: { refreshToken } }).catch(ignoreRequestError);
+      await tokenStorage.clearRefreshToken();
     },
   };
 }

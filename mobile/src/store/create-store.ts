@@ -7,26 +7,22 @@ import {
   type ThunkAction,
   type ThunkDispatch,
 } from '@reduxjs/toolkit';
-import { REMEMBER_REHYDRATED, rememberEnhancer, rememberReducer } from 'redux-remember';
 
-import type { KeyValueStorage } from '../services/device-services';
 import { accountReducer } from './account-slice';
 import type { ApiClient } from './api-client';
 import { offlineCopiesReducer } from './offline-copies-slice';
 import { queryApi } from './query-api';
 import { syncReducer } from './sync-slice';
 
-/** The number is the format version of everything that the app stores. */
-export const STORAGE_KEY_PREFIX = 'lucerna.v1.';
-
+export const rehydrateState = createAction<Record<string, unknown>>('rehydrateState');
 export const clearPersonalData = createAction('clearPersonalData');
 
 const combinedReducer = combineReducers({
   account: accountReducer,
   offlineCopies: offlineCopiesReducer,
   sync: syncReducer,
-  isRehydrated: (isRehydrated: boolean = false, { type }: Action) =>
-    isRehydrated || type === REMEMBER_REHYDRATED,
+  isRehydrated: (isRehydrated: boolean = false, action: Action) =>
+    isRehydrated || rehydrateState.match(action),
   [queryApi.reducerPath]: queryApi.reducer,
 });
 
@@ -36,15 +32,16 @@ export type StoreThunk<Result> = ThunkAction<Promise<Result>, StoreState, ApiCli
 export type AppStore = Store<StoreState> & { dispatch: StoreDispatch };
 
 function reduceState(state: StoreState | undefined, action: Action): StoreState {
+  if (rehydrateState.match(action)) return combinedReducer({ ...state, ...action.payload }, action);
   return combinedReducer(
     clearPersonalData.match(action) ? { ...state, account: undefined, offlineCopies: undefined } : state,
     action,
   );
 }
 
-export function createAppStore(keyValueStorage: KeyValueStorage, apiClient: ApiClient): AppStore {
+export function createAppStore(apiClient: ApiClient): AppStore {
   return configureStore({
-    reducer: rememberReducer<StoreState>(reduceState),
+    reducer: reduceState,
     // The development checks traverse the whole query cache on every action.
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
@@ -52,9 +49,5 @@ export function createAppStore(keyValueStorage: KeyValueStorage, apiClient: ApiC
         immutableCheck: false,
         serializableCheck: false,
       }).concat(queryApi.middleware),
-    enhancers: (getDefaultEnhancers) =>
-      getDefaultEnhancers().concat(
-        rememberEnhancer(keyValueStorage, ['account', 'offlineCopies'], { prefix: STORAGE_KEY_PREFIX }),
-      ),
   });
 }

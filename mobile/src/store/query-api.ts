@@ -9,7 +9,8 @@ import {
 import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
 
 import { storeUser } from './account-slice';
-import type { ApiClient, HttpRequest } from './api-client';
+import type { HttpRequest } from './api-client';
+import { fetchCurrentData } from './fetch-current-data';
 import { deleteOfflineCopy, type OfflineKey, saveOfflineCopy } from './offline-copies-slice';
 import { getRequestFailure, isAccessFailure, type RequestFailure } from './request-error';
 
@@ -20,11 +21,11 @@ interface QueryArguments extends HttpRequest {
 
 const fetchRoute: BaseQueryFn<QueryArguments, unknown, RequestFailure> = async (
   { path, offlineKey, ...request },
-  { dispatch, extra },
+  { dispatch },
 ) => {
   const route: RouteDefinition = { method: 'GET', path, summary: '' };
   try {
-    const data: unknown = await (extra as ApiClient).sendRequest(route, request);
+    const data = await dispatch<Promise<unknown>>(fetchCurrentData(route, request));
     if (offlineKey) dispatch(saveOfflineCopy({ key: offlineKey, data, updatedAt: Date.now() }));
     if (path === ACCOUNT_ROUTES.getAccount.path) dispatch(storeUser(data as User));
     if (path === HOME_ROUTES.getHome.path) dispatch(storeUser((data as Home).user));

@@ -2,13 +2,14 @@ import { ACCOUNT_ROUTES, type AUTH_ROUTES, type RouteRequest } from '@lucerna/co
 
 import { storeUser } from './account-slice';
 import { clearPersonalData, type StoreThunk } from './create-store';
+import { fetchCurrentData } from './fetch-current-data';
 import { queryApi } from './query-api';
 
 type SignInRoute = (typeof AUTH_ROUTES)['logIn' | 'signUp' | 'exchangeSignInCode'];
 
 export function reloadUser(): StoreThunk<void> {
-  return async (dispatch, _getState, apiClient) => {
-    dispatch(storeUser(await apiClient.sendRequest(ACCOUNT_ROUTES.getAccount)));
+  return async (dispatch) => {
+    dispatch(storeUser(await dispatch(fetchCurrentData(ACCOUNT_ROUTES.getAccount))));
   };
 }
 
@@ -18,13 +19,16 @@ export function signIn<Route extends SignInRoute>(
 ): StoreThunk<void> {
   return async (dispatch, _getState, apiClient) => {
     await apiClient.startSession(await apiClient.sendRequest<SignInRoute>(route, { body }));
-    await dispatch(reloadUser());
+    await dispatch(reloadUser()).catch(async (error: unknown) => {
+      await apiClient.endSession();
+      throw error;
+    });
   };
 }
 
 export function signOut(): StoreThunk<void> {
   return async (dispatch, _getState, apiClient) => {
-    await apiClient.endSession();
+    await apiClient.endSession().catch(console.error);
     dispatch(clearPersonalData());
     dispatch(queryApi.util.resetApiState());
   };

@@ -65,7 +65,7 @@ function useResourceState<Data>(
   }, [dataVersion, isFetching, isSkipped, refetch]);
 
   const failure = error as RequestFailure | undefined;
-  const data = isAccessFailure(failure) ? undefined : (fetchedData ?? offlineCopy?.data);
+  const data = isAccessFailure(failure) ? undefined : (offlineCopy?.data ?? fetchedData);
   return {
     data: data as Data | undefined,
     failure,
