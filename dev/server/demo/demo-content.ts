@@ -223,6 +223,7 @@ export const DEMO_CAMPAIGNS = [
     title: 'A new roof for St. Anne',
     goalText: 'Raise $40,000 before next winter',
     imageName: 'chapel',
+    durationDays: 270,
     coordinatorName: ADMIN_NAME,
     description: 'The chapel roof is ninety years old. Help us run the raffle and the parish supper.',
   },

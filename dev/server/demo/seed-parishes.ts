@@ -2,7 +2,9 @@ import { readFile } from 'node:fs/promises';
 
 import {
   ACCOUNT_ROUTES,
+  addLocalDays,
   CAMPAIGN_ROUTES,
+  type Community,
   getDatePart,
   MEDIA_ROUTES,
   MINISTRY_ROUTES,
@@ -51,7 +53,7 @@ async function seedCampaigns(session: DemoSession, parishId: string): Promise<vo
   const admin = await session.getUser(ADMIN_NAME);
   const startsOn = getDatePart(session.server.clock.getCurrentTime().toISOString());
 
-  for (const { imageName, coordinatorName, ...campaign } of DEMO_CAMPAIGNS) {
+  for (const { imageName, coordinatorName, durationDays, ...campaign } of DEMO_CAMPAIGNS) {
     const form = new FormData();
     form.append(
       'file',
@@ -65,7 +67,13 @@ async function seedCampaigns(session: DemoSession, parishId: string): Promise<vo
     const { id: coordinatorId } = await session.getUser(coordinatorName);
     const { id } = await admin.callRoute(CAMPAIGN_ROUTES.createCampaign, {
       params: { id: parishId },
-      body: { ...campaign, startsOn, imageKey, coordinatorId },
+      body: {
+        ...campaign,
+        startsOn,
+        endsOn: durationDays ? addLocalDays(startsOn, durationDays) : null,
+        imageKey,
+        coordinatorId,
+      },
     });
 
     for (const displayName of PARISHIONER_NAMES.slice(1)) {
@@ -91,22 +99,29 @@ export async function seedParishes(session: DemoSession): Promise<string> {
     await createUser(context, { email: getDemoEmail(displayName), displayName, passwordHash });
 
   const admin = await session.getUser(ADMIN_NAME);
-  const [mainParish, ...otherParishes] = DEMO_PARISHES;
+  const [mainParish, secondParish, ...otherParishes] = DEMO_PARISHES;
   const params = { id: await createParish(context, mainParish, admin.id) };
   const officeId = await createUser(context, {
     email: 'office@example.org',
     displayName: 'Parish office',
     passwordHash,
   });
+  const secondParishId = await createParish(context, secondParish, officeId);
   for (const parish of otherParishes) await createParish(context, parish, officeId);
 
-  for (const body of DEMO_COMMUNITIES) await admin.callRoute(PARISH_ROUTES.createCommunity, { params, body });
+  const communities: Community[] = [];
+  for (const body of DEMO_COMMUNITIES)
+    communities.push(await admin.callRoute(PARISH_ROUTES.createCommunity, { params, body }));
   for (const [index, displayName] of displayNames.entries()) {
     const user = await session.getUser(displayName);
-    await user.callRoute(PARISH_ROUTES.joinParish, { params });
+    await user.callRoute(PARISH_ROUTES.joinParish, {
+      params,
+      body: { communityId: communities[index % communities.length]?.id },
+    });
     await user.callRoute(ACCOUNT_ROUTES.updateAccount, { body: { phone: `617-555-0${100 + index}` } });
   }
   for (const demoMinistry of DEMO_MINISTRIES) await seedMinistry(session, params.id, demoMinistry);
   await seedCampaigns(session, params.id);
+  await admin.callRoute(PARISH_ROUTES.joinParish, { params: { id: secondParishId } });
   return params.id;
 }

@@ -23,7 +23,7 @@ export async function readPassage(
   return null;
 }
 
-/** Each range starts a paragraph or stanza. A verse that two ranges share appears in the first. */
+/** Each range starts a paragraph or stanza, with a capital. A verse that two ranges share appears in the first. */
 function extractText({ book, ranges }: Citation, verses: Verse[]): string | null {
   const includedVerses = new Set<Verse>();
   const paragraphs: string[] = [];
@@ -36,7 +36,8 @@ function extractText({ book, ranges }: Citation, verses: Verse[]): string | null
       includedVerses.add(verse);
       rangeText += verse.text;
     }
-    if (rangeText !== '') paragraphs.push(rangeText.trim());
+    if (rangeText !== '')
+      paragraphs.push(rangeText.trim().replace(/^\p{Ll}/u, (letter) => letter.toUpperCase()));
   }
   return paragraphs.join(PARAGRAPH_BREAK);
 }
