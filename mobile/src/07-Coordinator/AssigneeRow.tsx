@@ -81,7 +81,14 @@ export const AssigneeRow = ({ assignee, slot }: { assignee: Assignee; slot: Rost
             <IconButton
               label={`Options for ${displayName}`}
               icon="ellipsis-horizontal"
-              onPress={() => showSheet({ title: displayName, subtitle: label, menuItems })}
+              onPress={() =>
+                showSheet({
+                  title: displayName,
+                  subtitle: label,
+                  message: assignee.phone ? undefined : 'No phone number on their profile.',
+                  menuItems,
+                })
+              }
             />
           )}
         </>

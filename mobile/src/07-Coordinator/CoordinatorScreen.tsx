@@ -85,7 +85,8 @@ export const CoordinatorScreen = ({ navigation, route }: StackScreenProps<'Coord
   }
 
   const { name, parishId, autoApprove } = ministry;
-  const segment = route.params.segment ?? (hasSlots ? 'slots' : 'members');
+  const requestedSegment = route.params.segment ?? 'slots';
+  const segment = requestedSegment === 'slots' && !hasSlots ? 'members' : requestedSegment;
   const segments: SelectOption<CoordinatorSegment>[] = [
     { value: 'slots', label: 'Slots' },
     { value: 'members', label: appendCount('Members', ministrySummary?.joinRequestCount ?? 0) },

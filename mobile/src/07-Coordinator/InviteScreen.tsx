@@ -1,9 +1,12 @@
 import {
   ASSIGNMENT_ROUTES,
   type Candidate,
+  countLocalDays,
   formatLocalDate,
+  formatLocalDateTime,
   isOccupyingStatus,
   MAX_PAGE_SIZE,
+  type RouteResponse,
   SLOT_ROUTES,
 } from '@lucerna/contract';
 import { type ReactElement, useState } from 'react';
@@ -15,6 +18,7 @@ import { useSendWrite } from '../store/use-send-write';
 import { layoutStyles } from '../theme';
 import type { StackScreenProps } from '../types/routes';
 import { formatCount, joinDetails } from '../utilities/text';
+import { useLastValue } from '../utilities/use-last-value';
 import { AppText } from '../widgets/AppText';
 import { Button } from '../widgets/Button';
 import { Card } from '../widgets/Card';
@@ -30,12 +34,28 @@ function isAvailable({ isBusy, assignmentStatus }: Candidate): boolean {
   return !isBusy && assignmentStatus === null;
 }
 
-/** Free members first, then by fewest upcoming assignments, then by longest time since they served. */
-function compareCandidates(first: Candidate, second: Candidate): number {
+/**
+ * Free members first, then those whose next assignment is over a day from `localStartsAt`, then by
+ * fewest upcoming assignments, then by longest time since they served.
+ */
+function compareCandidates(first: Candidate, second: Candidate, localStartsAt: string): number {
+  const hasAdjacentAssignment = ({ nextServesOn }: Candidate): boolean =>
+    nextServesOn !== null && Math.abs(countLocalDays(nextServesOn, localStartsAt)) <= 1;
   return (
     Number(isAvailable(second)) - Number(isAvailable(first)) ||
+    Number(hasAdjacentAssignment(first)) - Number(hasAdjacentAssignment(second)) ||
     first.upcomingCount - second.upcomingCount ||
     Date.parse(first.lastServedOn ?? '1970-01-01') - Date.parse(second.lastServedOn ?? '1970-01-01')
+  );
+}
+
+function rankCandidates(
+  page: RouteResponse<typeof SLOT_ROUTES.listCandidates> | null | undefined,
+): Candidate[] {
+  return (
+    page?.items
+      .filter(({ assignmentStatus }) => !isOccupyingStatus(assignmentStatus))
+      .sort((first, second) => compareCandidates(first, second, page.slot.localStartsAt)) ?? []
   );
 }
 
@@ -74,16 +94,19 @@ const CandidateRow = ({ candidate, isAmbiguous, isSelected, onToggle }: Candidat
   );
 };
 
-const CandidatePicker = ({
-  slotId,
-  onFinish,
-}: {
+/** User ids, or the first members in turn, whoever they are for the slot. */
+type Selection = string[] | 'suggested';
+
+interface CandidatePickerProps {
   slotId: string;
-  onFinish: (nextSlotId: string | null) => void;
-}): ReactElement => {
+  initialSelection: Selection;
+  onFinish: (nextSlotId: string | null, selection: Selection) => void;
+}
+
+const CandidatePicker = ({ slotId, initialSelection, onFinish }: CandidatePickerProps): ReactElement => {
   const sendWrite = useSendWrite();
   const [searchText, setSearchText] = useState('');
-  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const [selection, setSelection] = useState(initialSelection);
   const params = { id: slotId };
   const resource = usePagedResource(
     SLOT_ROUTES.listCandidates,
@@ -92,24 +115,32 @@ const CandidatePicker = ({
   );
   const { slot, nextUnfilledSlotId = null, items: members = [] } = resource.data ?? {};
   const remainingCapacity = slot?.remainingCapacity ?? 0;
-  const candidates = members
-    .filter(({ assignmentStatus }) => !isOccupyingStatus(assignmentStatus))
-    .sort(compareCandidates);
-  const suggestedIds = candidates
+  // A search narrows the list, and must not change the suggestion.
+  const suggestedIds = rankCandidates(useLastValue(searchText || resource.isFetching ? null : resource.data))
     .filter(isAvailable)
     .slice(0, remainingCapacity)
     .map(({ userId }) => userId);
+  const selectedIds = selection === 'suggested' ? suggestedIds : selection;
 
   const toggleCandidate = (userId: string): void => {
-    if (selectedIds.includes(userId)) setSelectedIds(selectedIds.filter((id) => id !== userId));
-    else if (selectedIds.length < remainingCapacity) setSelectedIds([...selectedIds, userId]);
+    if (selectedIds.includes(userId)) setSelection(selectedIds.filter((id) => id !== userId));
+    else if (selectedIds.length < remainingCapacity) setSelection([...selectedIds, userId]);
     else showToast(`This slot has ${formatCount(remainingCapacity, 'open place')}`, 'error');
   };
 
   const sendInvitations = async (nextSlotId: string | null): Promise<void> => {
-    await sendWrite(ASSIGNMENT_ROUTES.inviteVolunteers, { params, body: { userIds: selectedIds } });
-    showToast(`${formatCount(selectedIds.length, 'invitation')} sent`);
-    onFinish(nextSlotId);
+    await sendWrite(
+      ASSIGNMENT_ROUTES.inviteVolunteers,
+      { params, body: { userIds: selectedIds } },
+      { shiftsLayout: true },
+    );
+    showToast(
+      joinDetails(
+        `${formatCount(selectedIds.length, 'invitation')} sent`,
+        slot && formatLocalDateTime(slot.localStartsAt),
+      ),
+    );
+    onFinish(nextSlotId, selection);
   };
 
   const hasSelection = selectedIds.length > 0;
@@ -126,7 +157,9 @@ const CandidatePicker = ({
         <Button
           variant="outline"
           label={hasSelection ? 'Invite and go to next slot' : 'Skip to next slot'}
-          onPress={() => (hasSelection ? sendInvitations : onFinish)(nextUnfilledSlotId)}
+          onPress={() =>
+            hasSelection ? sendInvitations(nextUnfilledSlotId) : onFinish(nextUnfilledSlotId, selection)
+          }
         />
       )}
     </>
@@ -136,7 +169,7 @@ const CandidatePicker = ({
     <Screen title="Invite" footer={footer}>
       <SectionedList
         resource={resource}
-        items={candidates}
+        items={rankCandidates(resource.data)}
         itemLayout="rows"
         getItemKey={({ userId }) => userId}
         getSectionTitle={(candidate) => (isAvailable(candidate) ? 'Next in turn' : 'May not be free')}
@@ -147,7 +180,7 @@ const CandidatePicker = ({
             <Button
               variant="link"
               label={`Select first ${suggestedIds.length}`}
-              onPress={() => setSelectedIds(suggestedIds)}
+              onPress={() => setSelection('suggested')}
             />
           )
         }
@@ -181,10 +214,18 @@ const CandidatePicker = ({
   );
 };
 
-export const InviteScreen = ({ navigation, route }: StackScreenProps<'Invite'>): ReactElement => (
-  <CandidatePicker
-    key={route.params.slotId}
-    slotId={route.params.slotId}
-    onFinish={(slotId) => (slotId ? navigation.setParams({ slotId }) : navigation.goBack())}
-  />
-);
+export const InviteScreen = ({ navigation, route }: StackScreenProps<'Invite'>): ReactElement => {
+  const { slotId } = route.params;
+  const [initialSelection, setInitialSelection] = useState<Selection>([]);
+
+  // After an unchanged suggestion is sent, the next slot opens with its own suggestion selected.
+  const finishSlot = (nextSlotId: string | null, selection: Selection): void => {
+    setInitialSelection(selection === 'suggested' ? selection : []);
+    if (nextSlotId) navigation.setParams({ slotId: nextSlotId });
+    else navigation.goBack();
+  };
+
+  return (
+    <CandidatePicker key={slotId} slotId={slotId} initialSelection={initialSelection} onFinish={finishSlot} />
+  );
+};

@@ -1,4 +1,10 @@
-import { formatLocalDate, formatLocalTime, type Page, type RosteredSlot } from '@lucerna/contract';
+import {
+  formatLocalDate,
+  formatLocalTime,
+  isActionAvailable,
+  type Page,
+  type RosteredSlot,
+} from '@lucerna/contract';
 import { memo, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -51,11 +57,16 @@ interface MonthSlotListProps {
 }
 
 export const MonthSlotList = ({ slots, month, today, onMonthChange }: MonthSlotListProps): ReactElement => {
+  const navigation = useAppNavigation();
+  const now = useCurrentTime();
   const [showsEarlierDays, setShowsEarlierDays] = useState(false);
   const monthSlots = slots.data?.items ?? [];
   const upcomingSlots = monthSlots.filter(({ localEndsAt }) => localEndsAt >= today);
   const visibleSlots = showsEarlierDays || upcomingSlots.length === 0 ? monthSlots : upcomingSlots;
   const hiddenCount = monthSlots.length - visibleSlots.length;
+  const unfilledSlot = monthSlots.find(
+    (slot) => slot.remainingCapacity > 0 && isActionAvailable('invite', null, slot, now),
+  );
 
   return (
     <>
@@ -76,13 +87,23 @@ export const MonthSlotList = ({ slots, month, today, onMonthChange }: MonthSlotL
             <AppText variant="detail" isCentered>
               {monthSlots.length > 0 && !slots.hasNextPage && formatStaffingSummary(monthSlots)}
             </AppText>
-            {hiddenCount > 0 && (
-              <Button
-                variant="link"
-                label={`Show ${formatCount(hiddenCount, 'earlier slot')}`}
-                onPress={() => setShowsEarlierDays(true)}
-              />
-            )}
+            <View style={styles.links}>
+              {hiddenCount > 0 && (
+                <Button
+                  variant="link"
+                  label={`Show ${formatCount(hiddenCount, 'earlier slot')}`}
+                  onPress={() => setShowsEarlierDays(true)}
+                />
+              )}
+              {unfilledSlot && (
+                <Button
+                  variant="link"
+                  icon="person-add-outline"
+                  label="Fill open places"
+                  onPress={() => navigation.navigate('Invite', { slotId: unfilledSlot.id })}
+                />
+              )}
+            </View>
           </View>
         }
         emptyState={{
@@ -96,5 +117,6 @@ export const MonthSlotList = ({ slots, month, today, onMonthChange }: MonthSlotL
 };
 
 const styles = StyleSheet.create({
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly', columnGap: 16 },
   slotText: { flexGrow: 1, flexBasis: 150 },
 });

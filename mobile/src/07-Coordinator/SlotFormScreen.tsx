@@ -1,5 +1,6 @@
-import { type Slot, SLOT_ROUTES } from '@lucerna/contract';
-import type { ReactElement } from 'react';
+import { formatLocalInterval, type Slot, SLOT_ROUTES } from '@lucerna/contract';
+import { type ReactElement, useState } from 'react';
+import * as z from 'zod';
 
 import { useMembership } from '../store/store-hooks';
 import { useSendWrite } from '../store/use-send-write';
@@ -9,10 +10,19 @@ import { pickChangedFields } from '../utilities/pick-changed-fields';
 import { formatCount } from '../utilities/text';
 import { useAppNavigation } from '../utilities/use-app-navigation';
 import { FormScreen } from '../widgets/form/FormScreen';
-import { convertScheduleValues, REPETITION_FIELDS } from '../widgets/form/schedule-fields';
 import { showToast } from '../widgets/toasts';
-import { createSlotFields, createSlotValues } from './slot-fields';
+import {
+  convertSlotValues,
+  createNextSlotValues,
+  createSlotFields,
+  createSlotValues,
+  NEW_SLOT_FIELDS,
+  type SlotValues,
+} from './slot-fields';
 import { useSlotChangeConfirmation } from './use-slot-change-confirmation';
+
+// Submission also needs the form's own values, to prepare the next form.
+const NEW_SLOT_SCHEMA = SLOT_ROUTES.createSlots.body.safeExtend({ formValues: z.custom<SlotValues>() });
 
 const NewSlotForm = ({
   parishId,
@@ -26,23 +36,30 @@ const NewSlotForm = ({
   const navigation = useAppNavigation();
   const sendWrite = useSendWrite();
   const { parish } = useMembership(parishId);
+  const [form, setForm] = useState({ index: 0, defaultValues: createSlotValues(initialDate) });
 
   return (
     <FormScreen
+      key={form.index}
       title="New slot"
-      fields={[...createSlotFields(parish), ...REPETITION_FIELDS]}
-      defaultValues={createSlotValues(initialDate)}
-      schema={SLOT_ROUTES.createSlots.body}
-      convertValues={convertScheduleValues}
+      fields={[...createSlotFields(parish), ...NEW_SLOT_FIELDS]}
+      defaultValues={form.defaultValues}
+      schema={NEW_SLOT_SCHEMA}
+      convertValues={(formValues) => ({ ...convertSlotValues(formValues), formValues })}
       submitLabel="Save"
-      onSubmit={async (body, { idempotencyKey, closeForm }) => {
+      onSubmit={async ({ formValues, ...body }, { idempotencyKey, closeForm }) => {
         const { items } = await sendWrite(
           SLOT_ROUTES.createSlots,
           { params: { id: ministryId }, body },
           { idempotencyKey },
         );
-        closeForm(() => navigation.popTo('Coordinator', { ministryId, month: getMonth(body.localStartsAt) }));
-        showToast(`${formatCount(items.length, 'slot')} added`);
+        if (formValues.addsAnother)
+          setForm({ index: form.index + 1, defaultValues: createNextSlotValues(formValues) });
+        else
+          closeForm(() =>
+            navigation.popTo('Coordinator', { ministryId, month: getMonth(body.localStartsAt) }),
+          );
+        showToast(`${body.title}: ${formatCount(items.length, 'slot')} added`);
       }}
     />
   );
@@ -59,7 +76,7 @@ const ExistingSlotForm = ({ slot }: { slot: Slot }): ReactElement => {
       fields={createSlotFields(parish)}
       defaultValues={createSlotValues(slot)}
       schema={SLOT_ROUTES.updateSlot.body}
-      convertValues={convertScheduleValues}
+      convertValues={convertSlotValues}
       submitLabel="Save"
       onSubmit={async (formBody, { closeForm }) => {
         const body = pickChangedFields(formBody, slot);
@@ -70,7 +87,10 @@ const ExistingSlotForm = ({ slot }: { slot: Slot }): ReactElement => {
         await confirmSlotChange({
           slot,
           verb: 'Change',
-          consequence: 'Volunteers keep their places, and their reminders follow a new time.',
+          consequence:
+            (body.localStartsAt ?? body.localEndsAt)
+              ? `New time: ${formatLocalInterval({ ...slot, ...body })}. Volunteers keep their places, and their reminders follow it.`
+              : 'Volunteers keep their places.',
           applyChange: async (scope) => {
             await sendWrite(SLOT_ROUTES.updateSlot, { params: { id: slot.id }, query: { scope }, body });
             closeForm();

@@ -40,7 +40,7 @@ export function useSlotChangeConfirmation(): (change: SlotChange) => Promise<voi
     showSheet({
       title: `${verb} ${slot.title}?`,
       subtitle: formatLocalDateTime(slot.localStartsAt),
-      message: lines.join('\n'),
+      message: lines.join('\n\n'),
       buttons,
     });
   };
