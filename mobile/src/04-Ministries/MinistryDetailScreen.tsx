@@ -78,7 +78,7 @@ const MembershipActions = ({
           confirmLeaving(
             'Leave ministry',
             `Leave ${name}?`,
-            'Your future assignments in this ministry will be declined, and their places will open to others.',
+            `Your future assignments in this ministry will be declined, and their places will open to others.${isCoordinator ? ' You will no longer be its coordinator.' : ''}`,
           )
         }
       />

@@ -1,4 +1,9 @@
-import { ASSIGNMENT_ROUTES, formatLocalInterval, type OwnAssignment } from '@lucerna/contract';
+import {
+  ASSIGNMENT_ROUTES,
+  type DeclineReasonCode,
+  formatLocalInterval,
+  type OwnAssignment,
+} from '@lucerna/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -7,12 +12,21 @@ import { useMembership } from '../store/store-hooks';
 import { type Resource, useResource } from '../store/use-resource';
 import type { StackScreenProps } from '../types/routes';
 import { joinDetails } from '../utilities/text';
+import { AppText } from '../widgets/AppText';
 import { Card } from '../widgets/Card';
 import { ResourceContent } from '../widgets/resource-views';
 import { InfoRow } from '../widgets/rows';
 import { Screen } from '../widgets/Screen';
 import { useStoredAssignment } from './assignment-queries';
 import { AssignmentButtons, AssignmentStatusLine, OverlapWarning, SlotSummary } from './serve-widgets';
+
+const DECLINE_EXPLANATIONS: Record<DeclineReasonCode, string> = {
+  user: 'You gave up this place, so you are not expected.',
+  coordinator: 'The coordinator took you off this slot, so you are not expected.',
+  slot_cancelled: 'This slot was cancelled, so you are not expected.',
+  membership_ended: 'You are not expected, because your membership of the ministry ended.',
+  expired: 'This slot ended before your place was confirmed.',
+};
 
 export const AssignmentDetailScreen = ({ route }: StackScreenProps<'AssignmentDetail'>): ReactElement => {
   const { assignmentId } = route.params;
@@ -32,6 +46,11 @@ export const AssignmentDetailScreen = ({ route }: StackScreenProps<'AssignmentDe
       <ResourceContent resource={resource}>
         {(assignment) => (
           <>
+            {assignment.declineReasonCode && (
+              <Card outlineColor="warning">
+                <AppText variant="input">{DECLINE_EXPLANATIONS[assignment.declineReasonCode]}</AppText>
+              </Card>
+            )}
             <Card>
               <SlotSummary slot={assignment.slot} />
               <AssignmentStatusLine assignment={assignment} />

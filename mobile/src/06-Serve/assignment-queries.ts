@@ -5,6 +5,7 @@ import type { StoreThunk } from '../store/create-store';
 import { deleteOfflineCopy, saveOfflineCopy } from '../store/offline-copies-slice';
 import { useStoreSelector } from '../store/store-hooks';
 import { type PagedResource, usePagedResource } from '../store/use-resource';
+import { useCurrentTime } from '../utilities/use-current-time';
 
 type AssignmentPage = Page<OwnAssignment>;
 
@@ -16,7 +17,13 @@ const STORED_VIEWS = {
 
 export function useAssignments(view: keyof typeof STORED_VIEWS): PagedResource<AssignmentPage> {
   const { key, query } = STORED_VIEWS[view];
-  return usePagedResource(ASSIGNMENT_ROUTES.listAssignments, { query }, { offlineKey: key });
+  const resource = usePagedResource(ASSIGNMENT_ROUTES.listAssignments, { query }, { offlineKey: key });
+  const now = useCurrentTime();
+  if (!resource.data || !resource.failure) return resource;
+
+  // A copy that could not be refreshed may hold slots that have since ended.
+  const items = resource.data.items.filter(({ slot }) => Date.parse(slot.endsAt) >= now);
+  return { ...resource, data: { ...resource.data, items } };
 }
 
 /** Updates both copies, whether or not the user has opened their screens. */

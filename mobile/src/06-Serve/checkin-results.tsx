@@ -24,6 +24,7 @@ const FAILURE_ADVICE: Record<string, string> = {
     'Your coordinator knows that you are here. There is nothing more to do.',
   [getErrorMessage('awaitingConfirmation')]: 'Confirm it under Pending, then scan again.',
   [getErrorMessage('awaitingApproval')]: 'Ask your coordinator to approve it, then scan again.',
+  [getErrorMessage('checkinTooEarly')]: 'This is the right code. Scan it again closer to the time.',
   [getErrorMessage('checkinTooLate')]: 'Your coordinator can still record that you came.',
   [OFFLINE_CHECKIN_MESSAGE]: 'Try again where you have a signal, or tell your coordinator that you came.',
   [CAMERA_ERROR_MESSAGE]: 'Close other apps that use the camera, then try again.',

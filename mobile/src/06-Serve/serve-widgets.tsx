@@ -115,12 +115,13 @@ export const AssignmentButtons = ({ assignment }: AssignmentProps): ReactElement
     });
   }
   if (status === 'invited') buttons.push({ label: 'Confirm', onPress: () => confirmInvitation(assignment) });
-  if (status === 'confirmed' && slot.isCheckinAvailable) {
+  const isOnRoster = status === 'confirmed' || (status === 'checked_in' && now <= Date.parse(slot.endsAt));
+  if (isOnRoster && slot.isCheckinAvailable) {
     const variant = isActionAvailable('checkIn', status, slot, now) ? 'primary' : 'outline';
     buttons.push({
-      variant,
+      variant: status === 'confirmed' ? variant : 'link',
       icon: 'qr-code-outline',
-      label: 'Check in',
+      label: status === 'confirmed' ? 'Check in' : 'Check in again',
       onPress: () => navigation.navigate('CheckinScanner'),
     });
   }

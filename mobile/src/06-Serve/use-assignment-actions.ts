@@ -41,7 +41,17 @@ export function useAssignmentActions(): AssignmentActions {
     };
 
     await sendCommitment(false).catch((error: unknown) => {
-      const { conflicts, message } = getRequestFailure(error);
+      const { status, conflicts, message } = getRequestFailure(error);
+      // The server may have committed, and the refetch then removes the card from its list.
+      if (status === 'timeout') {
+        showSheet({
+          title: message,
+          subtitle: formatSlotName(slot),
+          message:
+            'Your answer may still have been saved. Look under My roster and Pending before you try again.',
+        });
+        return;
+      }
       if (!conflicts) throw error;
       showSheet({
         title: message,
