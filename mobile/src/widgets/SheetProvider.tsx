@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { Keyboard, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,6 +10,8 @@ import { ErrorMessage } from './ErrorMessage';
 import { ActionRow } from './rows';
 import { type SheetContent, SheetContext } from './sheet-context';
 import { TextField } from './TextField';
+
+const REPLACEMENT_INPUT_DELAY_MS = 600;
 
 const Sheet = ({ content, onClose }: { content: SheetContent; onClose: () => void }): ReactElement => {
   const {
@@ -25,6 +27,7 @@ const Sheet = ({ content, onClose }: { content: SheetContent; onClose: () => voi
   const [comment, setComment] = useState('');
   // A native modal covers the toasts, so the sheet shows its own errors.
   const [error, setError] = useState<{ content: SheetContent; message: string }>();
+  const [interactiveContent, setInteractiveContent] = useState(content);
   const isBusy = useRef(false);
 
   const runChoice = async (action: () => unknown): Promise<void> => {
@@ -44,6 +47,13 @@ const Sheet = ({ content, onClose }: { content: SheetContent; onClose: () => voi
   const dismissSheet = (): void => {
     if (!isBusy.current) onClose();
   };
+
+  // A confirmation replaces its menu in place, so the second tap of a double tap would land on its button.
+  useEffect(() => {
+    if (content === interactiveContent) return;
+    const timer = setTimeout(() => setInteractiveContent(content), REPLACEMENT_INPUT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [content, interactiveContent]);
 
   return (
     <Modal
@@ -85,7 +95,7 @@ const Sheet = ({ content, onClose }: { content: SheetContent; onClose: () => voi
             </View>
           )}
           <ErrorMessage message={error?.content === content ? error.message : undefined} />
-          <View style={layoutStyles.stack}>
+          <View style={[layoutStyles.stack, content !== interactiveContent && styles.inert]}>
             {buttons?.map(({ label, onPress }) => (
               <Button key={label} label={label} onPress={() => runChoice(() => onPress(comment))} />
             ))}
@@ -119,4 +129,5 @@ const styles = StyleSheet.create({
   sheet: { flexGrow: 0, borderTopLeftRadius: 20, borderTopRightRadius: 20, backgroundColor: colors.sheet },
   content: { gap: 18, paddingHorizontal: SCREEN_MARGIN, paddingTop: 24 },
   text: { gap: 6 },
+  inert: { pointerEvents: 'none' },
 });
