@@ -11,7 +11,8 @@ import {
 } from './support/actions';
 import { setOffline } from './support/connectivity';
 import { createVolunteer, expect, seedSlot, takeSlot, type TestMinistry } from './support/fixtures';
-import { createOctoberSchedule, expectTexts, listAssignmentStatuses, test } from './support/rostering';
+import { createOctoberSchedule, listAssignmentStatuses, test } from './support/rostering';
+import { expectTexts, tapButtons } from './support/screen-steps';
 
 const THIRTY_MINUTES_BEFORE_START = '2027-10-10T12:30:00Z';
 
@@ -53,9 +54,7 @@ test('acceptance check 5: scanning the coordinator’s QR code checks in, and a 
   await setClocks(THIRTY_MINUTES_BEFORE_START, server);
 
   const coordinatorPhone = await openPhone({ user: ministry.coordinator });
-  await tapButton(coordinatorPhone, 'Lectors');
-  await tapButton(coordinatorPhone, 'Sunday Mass');
-  await tapButton(coordinatorPhone, 'Show check-in code');
+  await tapButtons(coordinatorPhone, 'Lectors', 'Sunday Mass', 'Show check-in code');
   await expectTexts(coordinatorPhone, '0 of 2 arrived');
   const codeImage = coordinatorPhone.getByRole('img', { name: 'Check-in code' });
   await expect(codeImage.locator('svg')).toBeVisible();
@@ -187,8 +186,7 @@ test('acceptance check 10: an assignment is missed 2 hours after its end, and mi
     const coordinatorPhone = await openPhone({ user: ministry.coordinator });
     await tapButton(coordinatorPhone, 'Lectors');
     await expectTexts(coordinatorPhone, 'Ana Costa (missed)');
-    await tapButton(coordinatorPhone, 'Family Mass');
-    await tapButton(coordinatorPhone, 'Options for Ana Costa');
+    await tapButtons(coordinatorPhone, 'Family Mass', 'Options for Ana Costa');
     await tapSheetButton(coordinatorPhone, 'Record attendance');
     await expectTexts(coordinatorPhone, /^Checked in$/);
     expect(await listAssignmentStatuses(volunteer, 'history')).toEqual(['checked_in', 'checked_in']);

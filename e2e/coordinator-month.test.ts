@@ -3,7 +3,8 @@ import type { Locator, Page } from '@playwright/test';
 
 import { getButton } from './support/actions';
 import { createVolunteer, expect } from './support/fixtures';
-import { expectTexts, test } from './support/rostering';
+import { test } from './support/rostering';
+import { expectTexts } from './support/screen-steps';
 
 const FIRST_NAMES = [
   'Agnes',

@@ -1,4 +1,4 @@
-import { ACCOUNT_ROUTES, MINISTRY_ROUTES, MINUTE_MS, PARISH_ROUTES, SLOT_ROUTES } from '@lucerna/contract';
+import { ACCOUNT_ROUTES, MINISTRY_ROUTES, PARISH_ROUTES, SLOT_ROUTES } from '@lucerna/contract';
 import type { Page } from '@playwright/test';
 
 import {
@@ -18,7 +18,8 @@ import {
   takeSlot,
   type TestMinistry,
 } from './support/fixtures';
-import { createOctoberSchedule, expectTexts, listAssignmentStatuses, test } from './support/rostering';
+import { createOctoberSchedule, doubleTapButton, listAssignmentStatuses, test } from './support/rostering';
+import { expectTexts, tapButtons } from './support/screen-steps';
 
 async function listSlots({ id, coordinator }: TestMinistry) {
   return (await coordinator.callRoute(SLOT_ROUTES.listSlots, { query: { ministryId: id } })).items;
@@ -49,8 +50,7 @@ test('editing or cancelling one slot or the rest of a series states the conseque
   await test.step('fewer places than assignees are refused, and the form keeps its input', async () => {
     await tapButton(phone, 'Edit slot');
     await phone.getByLabel('Starts').fill('10:30');
-    await tapButton(phone, 'Decrease Places');
-    await tapButton(phone, 'Save');
+    await tapButtons(phone, 'Decrease Places', 'Save');
     await tapSheetButton(phone, 'Change this slot');
     await expectTexts(phone, 'More people are assigned than that');
     await tapSheetButton(phone, 'Go back');
@@ -110,8 +110,7 @@ test('a coordinator requires approval, then approves, contacts, revokes and remo
   await volunteer.callRoute(ACCOUNT_ROUTES.updateAccount, { body: { phone: '(617) 555-0142' } });
   const phone = await openPhone({ user: ministry.coordinator });
 
-  await tapButton(phone, 'Lectors');
-  await tapButton(phone, 'Ministry options');
+  await tapButtons(phone, 'Lectors', 'Ministry options');
   await tapSheetButton(phone, 'Turn off automatic approval');
   await expectTexts(phone, 'Volunteers now wait for your approval');
   expect(await takeSlot(volunteer, slot)).toMatchObject({ status: 'open-taken-pending' });
@@ -129,9 +128,7 @@ test('a coordinator requires approval, then approves, contacts, revokes and remo
 
   await test.step('a double tap on the menu item does not answer the confirmation', async () => {
     await tapButton(phone, 'Options for Ana Costa');
-    await phone.clock.pauseAt((await phone.evaluate(() => Date.now())) + MINUTE_MS);
-    await getButton(phone, 'Remove from slot').dblclick();
-    await phone.clock.resume();
+    await doubleTapButton(phone, 'Remove from slot');
     await getButton(phone, 'Remove from slot').click({ trial: true });
     await expectTexts(phone, 'Remove Ana Costa?');
     expect(await listAssignmentStatuses(volunteer, 'roster')).toEqual(['confirmed']);
@@ -141,8 +138,7 @@ test('a coordinator requires approval, then approves, contacts, revokes and remo
   await expectTexts(phone, 'Removed by the coordinator');
   await tapButton(phone, 'History');
   await expectTexts(phone, 'Removed by Marta Silva', 'Approved by Marta Silva', 'Asked to serve');
-  await tapButton(phone, 'Back');
-  await tapButton(phone, 'Back');
+  await tapButtons(phone, 'Back', 'Back');
 
   await selectTabs(phone, 'Members');
   await phone.getByLabel('Search members').fill(' OKAFOR ');
@@ -223,8 +219,7 @@ test('with the serve module off, a coordinator still manages members and notices
   });
   const phone = await openPhone({ user: coordinator });
 
-  await tapButton(phone, 'Lectors');
-  await tapButton(phone, 'Approve, Grace Mensah');
+  await tapButtons(phone, 'Lectors', 'Approve, Grace Mensah');
   await expectTexts(phone, 'Grace Mensah is now a member');
   await expect(phone.getByRole('tab')).toHaveText(['Members', 'Notices']);
   await selectTabs(phone, 'Notices');

@@ -9,13 +9,8 @@ import {
   tapSheetButton,
 } from './support/actions';
 import { createVolunteer, expect, seedSlot, takeSlot } from './support/fixtures';
-import {
-  expectTexts,
-  listDisplayedNotifications,
-  pollPushMessages,
-  receiveNotification,
-  test,
-} from './support/rostering';
+import { listDisplayedNotifications, pollPushMessages, receiveNotification, test } from './support/rostering';
+import { expectTexts, tapButtons } from './support/screen-steps';
 
 const NOTICE_TITLE = 'Formation evening';
 const NOTICE_BODY = 'Tuesday at 7 PM in the Parish Hall.';
@@ -84,8 +79,7 @@ test('a notice in the inbox leads to its subject, and the unread count follows',
   });
   const phone = await openPhone({ user: ministry.coordinator });
 
-  await tapButton(phone, 'Notices, 2 unread');
-  await tapButton(phone, 'Declined: Sunday Mass');
+  await tapButtons(phone, 'Notices, 2 unread', 'Declined: Sunday Mass');
   await expectTexts(phone, 'Declined · I have a cold');
   await tapButton(phone, 'Back');
   await expect(getVisibleText(phone, /^New · /)).toHaveCount(1);

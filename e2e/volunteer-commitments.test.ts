@@ -9,7 +9,8 @@ import {
   seedSlot,
   takeSlot,
 } from './support/fixtures';
-import { createOctoberSchedule, expectTexts, listAssignmentStatuses, test } from './support/rostering';
+import { createOctoberSchedule, listAssignmentStatuses, test } from './support/rostering';
+import { expectTexts, tapButtons } from './support/screen-steps';
 
 test('a new user joins a ministry, takes a slot, confirms an invitation, declines and takes it again', async ({
   ministry,
@@ -25,14 +26,10 @@ test('a new user joins a ministry, takes a slot, confirms an invitation, decline
     await phone.getByRole('textbox', { name: 'Your name' }).fill('Inês O’Brien');
     await phone.getByRole('textbox', { name: 'Email' }).fill('ines@example.org');
     await phone.getByRole('textbox', { name: 'Password' }).fill('a long password');
-    await tapButton(phone, 'Create account');
-    await tapButton(phone, 'St. Brigid Parish');
-    await tapButton(phone, 'Join');
+    await tapButtons(phone, 'Create account', 'St. Brigid Parish', 'Join');
     await selectTabs(phone, 'Serve');
     await expectTexts(phone, 'No open positions right now');
-    await tapButton(phone, 'Browse ministries');
-    await tapButton(phone, 'Lectors');
-    await tapButton(phone, 'Request to join');
+    await tapButtons(phone, 'Browse ministries', 'Lectors', 'Request to join');
     await expectTexts(phone, 'Request sent');
   });
 
@@ -43,8 +40,7 @@ test('a new user joins a ministry, takes a slot, confirms an invitation, decline
     await tapButton(coordinatorPhone, 'Approve, Inês O’Brien');
     await expect(getVisibleText(coordinatorPhone, 'Asking to join')).toBeHidden();
     await selectTabs(coordinatorPhone, 'Slots');
-    await tapButton(coordinatorPhone, 'Vigil Mass');
-    await tapButton(coordinatorPhone, 'Invite volunteers');
+    await tapButtons(coordinatorPhone, 'Vigil Mass', 'Invite volunteers');
     await coordinatorPhone.getByRole('checkbox', { name: 'Inês O’Brien' }).click();
     await tapButton(coordinatorPhone, 'Invite 1 volunteer');
     await expectTexts(coordinatorPhone, 'Invited · today');
@@ -53,8 +49,7 @@ test('a new user joins a ministry, takes a slot, confirms an invitation, decline
   await test.step('take and confirm', async () => {
     await tapButton(phone, 'Back');
     await expectTexts(phone, 'You’re a member');
-    await tapButton(phone, 'Back');
-    await tapButton(phone, 'Take, Sunday Mass');
+    await tapButtons(phone, 'Back', 'Take, Sunday Mass');
     await expectTexts(phone, 'No open positions right now');
     await selectTabs(phone, 'Pending (1)');
     await tapButton(phone, 'Confirm, Vigil Mass');
@@ -69,8 +64,7 @@ test('a new user joins a ministry, takes a slot, confirms an invitation, decline
     await tapSheetButton(phone, 'Decline');
     await expect(getButton(phone, 'Check in')).toHaveCount(1);
 
-    await tapButton(coordinatorPhone, 'Back');
-    await tapButton(coordinatorPhone, 'Sunday Mass');
+    await tapButtons(coordinatorPhone, 'Back', 'Sunday Mass');
     await expectTexts(coordinatorPhone, 'Declined · Away that weekend');
 
     await selectTabs(phone, 'Open positions');

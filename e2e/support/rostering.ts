@@ -1,9 +1,9 @@
-import { ASSIGNMENT_ROUTES, type AssignmentView, PUSH_ROUTES } from '@lucerna/contract';
+import { ASSIGNMENT_ROUTES, type AssignmentView, MINUTE_MS, PUSH_ROUTES } from '@lucerna/contract';
 import type { Page } from '@playwright/test';
 
 import type { ApiUser } from '../../dev/server/api-client';
 import type { TestServer } from '../../dev/testing/test-server';
-import { getVisibleText } from './actions';
+import { getButton } from './actions';
 import {
   createTestMinistry,
   createTestParish,
@@ -28,8 +28,12 @@ export function createOctoberSchedule(title: string, day: number, startTime = '0
   return { title, localStartsAt: `${date}T${startTime}`, localEndsAt: `${date}T${endTime}` };
 }
 
-export async function expectTexts(page: Page, ...texts: (string | RegExp)[]) {
-  for (const text of texts) await expect(getVisibleText(page, text).first()).toBeVisible();
+/** The phone's clock is paused, so both taps fall within the double-tap interval on any machine. */
+export async function doubleTapButton(page: Page, name: string) {
+  await getButton(page, name).click({ trial: true });
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + MINUTE_MS);
+  await getButton(page, name).dblclick();
+  await page.clock.resume();
 }
 
 export async function listAssignmentStatuses(user: ApiUser, view: AssignmentView) {

@@ -44,12 +44,11 @@ export function useAssignmentActions(): AssignmentActions {
       const { status, conflicts, message } = getRequestFailure(error);
       // The server may have committed, and the refetch then removes the card from its list.
       if (status === 'timeout') {
-        showSheet({
-          title: message,
-          subtitle: formatSlotName(slot),
-          message:
-            'Your answer may still have been saved. Look under My roster and Pending before you try again.',
-        });
+        showToast(
+          message,
+          'error',
+          'Your answer may still have been saved. Look under My roster and Pending.',
+        );
         return;
       }
       if (!conflicts) throw error;
@@ -85,8 +84,9 @@ export function useAssignmentActions(): AssignmentActions {
         showToast(`${formatCount(confirmedCount, 'invitation')} confirmed`);
       else
         showToast(
-          `${confirmedCount} of ${assignments.length} confirmed. The rest overlap or have changed, so please answer them one by one`,
+          `${confirmedCount} of ${assignments.length} confirmed`,
           'error',
+          'The rest overlap or have changed, so please answer them one by one.',
         );
     },
 

@@ -11,7 +11,7 @@ import { ActionRow } from './rows';
 import { type SheetContent, SheetContext } from './sheet-context';
 import { TextField } from './TextField';
 
-const REPLACEMENT_INPUT_DELAY_MS = 600;
+const INPUT_DELAY_MS = 600;
 
 const Sheet = ({ content, onClose }: { content: SheetContent; onClose: () => void }): ReactElement => {
   const {
@@ -27,7 +27,7 @@ const Sheet = ({ content, onClose }: { content: SheetContent; onClose: () => voi
   const [comment, setComment] = useState('');
   // A native modal covers the toasts, so the sheet shows its own errors.
   const [error, setError] = useState<{ content: SheetContent; message: string }>();
-  const [interactiveContent, setInteractiveContent] = useState(content);
+  const [interactiveContent, setInteractiveContent] = useState<SheetContent>();
   const isBusy = useRef(false);
 
   const runChoice = async (action: () => unknown): Promise<void> => {
@@ -48,12 +48,11 @@ const Sheet = ({ content, onClose }: { content: SheetContent; onClose: () => voi
     if (!isBusy.current) onClose();
   };
 
-  // A confirmation replaces its menu in place, so the second tap of a double tap would land on its button.
+  // A sheet opens under the finger, so the second tap of a double tap would answer or dismiss it.
   useEffect(() => {
-    if (content === interactiveContent) return;
-    const timer = setTimeout(() => setInteractiveContent(content), REPLACEMENT_INPUT_DELAY_MS);
+    const timer = setTimeout(() => setInteractiveContent(content), INPUT_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [content, interactiveContent]);
+  }, [content]);
 
   return (
     <Modal
@@ -64,7 +63,10 @@ const Sheet = ({ content, onClose }: { content: SheetContent; onClose: () => voi
       aria-label={title}
       onRequestClose={dismissSheet}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.overlay, { paddingTop: insets.top }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.overlay, { paddingTop: insets.top }, content !== interactiveContent && styles.inert]}
+      >
         <Pressable
           accessible={false}
           tabIndex={-1}
@@ -95,7 +97,7 @@ const Sheet = ({ content, onClose }: { content: SheetContent; onClose: () => voi
             </View>
           )}
           <ErrorMessage message={error?.content === content ? error.message : undefined} />
-          <View style={[layoutStyles.stack, content !== interactiveContent && styles.inert]}>
+          <View style={layoutStyles.stack}>
             {buttons?.map(({ label, onPress }) => (
               <Button key={label} label={label} onPress={() => runChoice(() => onPress(comment))} />
             ))}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastProps } from 'react-native-toast-message';
+import Toast, { type ToastConfigParams, type ToastProps } from 'react-native-toast-message';
 
 import { getRequestFailure } from '../store/request-error';
 import { colors, layoutStyles, radii, SCREEN_MARGIN } from '../theme';
@@ -10,27 +10,38 @@ import { Icon } from './Icon';
 
 type ToastType = 'success' | 'error';
 
-const VISIBILITY_TIMES_MS = { success: 4000, error: 7000 };
+const VISIBILITY_TIMES_MS = { success: 4000, error: 7000, advice: 15_000 };
 /** Clears the tab bar, and a footer of two buttons. */
 const BOTTOM_OFFSET = 136;
 
-function renderToast(type: ToastType, message: string | undefined, isVisible: boolean): ReactElement | null {
+function renderToast(
+  type: ToastType,
+  { text1, text2, isVisible }: ToastConfigParams<unknown>,
+): ReactElement | null {
   return isVisible ? (
     <View role="alert" style={[layoutStyles.row, styles.toast, { borderColor: colors[type] }]}>
       <Icon name={type === 'success' ? 'checkmark-circle' : 'alert-circle'} color={type} />
-      <AppText style={layoutStyles.fill}>{message}</AppText>
+      <View style={layoutStyles.fill}>
+        <AppText>{text1}</AppText>
+        <AppText color="detail">{text2}</AppText>
+      </View>
     </View>
   ) : null;
 }
 
 const TOAST_RENDERERS: ToastProps['config'] = {
-  success: ({ text1, isVisible }) => renderToast('success', text1, isVisible),
-  error: ({ text1, isVisible }) => renderToast('error', text1, isVisible),
+  success: (params) => renderToast('success', params),
+  error: (params) => renderToast('error', params),
 };
 
-export function showToast(message: string, type: ToastType = 'success'): void {
-  Toast.show({ type, text1: message, visibilityTime: VISIBILITY_TIMES_MS[type] });
-  AccessibilityInfo.announceForAccessibility(message);
+export function showToast(message: string, type: ToastType = 'success', advice?: string): void {
+  Toast.show({
+    type,
+    text1: message,
+    text2: advice,
+    visibilityTime: VISIBILITY_TIMES_MS[advice ? 'advice' : type],
+  });
+  AccessibilityInfo.announceForAccessibility(advice ? `${message}. ${advice}` : message);
 }
 
 export function showErrorToast(error: unknown): void {
