@@ -99,7 +99,7 @@ test('a reminder can be removed, follows a moved event and goes with a deleted o
   await tapButton(page, 'Edit event');
   await fillFields(page, { Date: '2027-10-13', Starts: '18:00' });
   await tapButton(page, 'Save');
-  await expectTexts(page, 'Wednesday, October 13, 2027 6:00 – 8:30 PM', 'Your reminder', '1 hour before');
+  await expectTexts(page, 'Wednesday, October 13, 2027 6:00 – 7:30 PM', 'Your reminder', '1 hour before');
   await expectNotificationTimes(page, ['2027-10-13T17:00-04:00']);
 
   await tapButton(page, 'Delete event');

@@ -1,6 +1,5 @@
 import { formatLocalInterval, type Slot, SLOT_ROUTES } from '@lucerna/contract';
 import { type ReactElement, useState } from 'react';
-import * as z from 'zod';
 
 import { useMembership } from '../store/store-hooks';
 import { useSendWrite } from '../store/use-send-write';
@@ -10,19 +9,10 @@ import { pickChangedFields } from '../utilities/pick-changed-fields';
 import { formatCount } from '../utilities/text';
 import { useAppNavigation } from '../utilities/use-app-navigation';
 import { FormScreen } from '../widgets/form/FormScreen';
+import { convertScheduleValues } from '../widgets/form/schedule-fields';
 import { showToast } from '../widgets/toasts';
-import {
-  convertSlotValues,
-  createNextSlotValues,
-  createSlotFields,
-  createSlotValues,
-  NEW_SLOT_FIELDS,
-  type SlotValues,
-} from './slot-fields';
+import { createNextSlotValues, createSlotFields, createSlotValues, NEW_SLOT_FIELDS } from './slot-fields';
 import { useSlotChangeConfirmation } from './use-slot-change-confirmation';
-
-// Submission also needs the form's own values, to prepare the next form.
-const NEW_SLOT_SCHEMA = SLOT_ROUTES.createSlots.body.safeExtend({ formValues: z.custom<SlotValues>() });
 
 const NewSlotForm = ({
   parishId,
@@ -44,17 +34,17 @@ const NewSlotForm = ({
       title="New slot"
       fields={[...createSlotFields(parish), ...NEW_SLOT_FIELDS]}
       defaultValues={form.defaultValues}
-      schema={NEW_SLOT_SCHEMA}
-      convertValues={(formValues) => ({ ...convertSlotValues(formValues), formValues })}
+      schema={SLOT_ROUTES.createSlots.body}
+      convertValues={convertScheduleValues}
       submitLabel="Save"
-      onSubmit={async ({ formValues, ...body }, { idempotencyKey, closeForm }) => {
+      onSubmit={async (body, { values, idempotencyKey, closeForm }) => {
         const { items } = await sendWrite(
           SLOT_ROUTES.createSlots,
           { params: { id: ministryId }, body },
           { idempotencyKey },
         );
-        if (formValues.addsAnother)
-          setForm({ index: form.index + 1, defaultValues: createNextSlotValues(formValues) });
+        if (values.addsAnother)
+          setForm({ index: form.index + 1, defaultValues: createNextSlotValues(values) });
         else
           closeForm(() =>
             navigation.popTo('Coordinator', { ministryId, month: getMonth(body.localStartsAt) }),
@@ -76,7 +66,7 @@ const ExistingSlotForm = ({ slot }: { slot: Slot }): ReactElement => {
       fields={createSlotFields(parish)}
       defaultValues={createSlotValues(slot)}
       schema={SLOT_ROUTES.updateSlot.body}
-      convertValues={convertSlotValues}
+      convertValues={convertScheduleValues}
       submitLabel="Save"
       onSubmit={async (formBody, { closeForm }) => {
         const body = pickChangedFields(formBody, slot);

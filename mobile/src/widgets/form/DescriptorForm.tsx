@@ -30,7 +30,10 @@ export interface DescriptorFormProps<Values, Schema extends z.ZodType> {
   /** Builds the request body, if it differs from the form's values. */
   convertValues?: (values: NoInfer<Values>) => unknown;
   submitLabel: string;
-  onSubmit: (body: z.output<Schema>, submission: FormSubmission) => Promise<unknown>;
+  onSubmit: (
+    body: z.output<Schema>,
+    submission: FormSubmission & { values: NoInfer<Values> },
+  ) => Promise<unknown>;
   confirmsDiscard?: boolean;
   /** A button under the submit button. */
   secondaryAction?: { label: string; onPress: (closeForm: FormSubmission['closeForm']) => void };
@@ -92,7 +95,8 @@ export const DescriptorForm = <Values extends object, Schema extends z.ZodType>(
 
   const submitValues = async (formValues: FieldValues): Promise<void> => {
     try {
-      await onSubmit(schema.parse(convertValues(formValues as Values)), { idempotencyKey, closeForm });
+      const submission = { values: formValues as Values, idempotencyKey, closeForm };
+      await onSubmit(schema.parse(convertValues(submission.values)), submission);
     } catch (error) {
       const requestFailure = getRequestFailure(error);
       const fieldErrors = Object.entries(requestFailure.fields ?? {}).filter(([errorName]) =>
@@ -134,7 +138,7 @@ export const DescriptorForm = <Values extends object, Schema extends z.ZodType>(
                 <FieldControl
                   descriptor={descriptor}
                   values={values}
-                  value={field.value as unknown}
+                  value={descriptor.getDisplayValue?.(values) ?? (field.value as unknown)}
                   hasError={fieldState.invalid}
                   inputRef={field.ref}
                   onChange={(value) => {

@@ -19,6 +19,8 @@ export type FieldDescriptor<Values> = {
   hint?: string;
   /** The request field whose errors this field shows, if it is not `name`. */
   errorName?: string;
+  /** The value that the control shows, if it is derived from other fields. */
+  getDisplayValue?: (values: Values) => unknown;
   getWarning?: (values: Values) => string | false;
   isVisible?: (values: Values) => boolean;
 } & (

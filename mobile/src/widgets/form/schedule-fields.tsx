@@ -2,9 +2,11 @@
 import {
   addLocalDays,
   type Community,
+  convertToLocalDateTime,
   formatLocalDate,
   getDatePart,
   getTimePart,
+  HOUR_MS,
   listWeeklyDates,
   type LocalInterval,
   type SeriesInput,
@@ -20,7 +22,9 @@ import type { CustomControlProps, FieldDescriptor } from './field-descriptor';
 export interface ScheduleValues {
   date: string;
   startTime: string;
+  /** Empty unless the user chose it. The end then follows the start by `durationMs` of wall-clock time. */
   endTime: string;
+  durationMs: number;
   /** Empty unless the user chose it. An end at or before the start time is then on the next day. */
   endDate: string;
   isRepeating: boolean;
@@ -28,8 +32,18 @@ export interface ScheduleValues {
   excludedDates: string[];
 }
 
-function getImpliedEndDate({ date, startTime, endTime }: ScheduleValues): string {
-  return endTime <= startTime ? addLocalDays(date, 1) : date;
+function parseWallClock(localDateTime: string): number {
+  return Date.parse(`${localDateTime}:00Z`);
+}
+
+function getEndTime({ date, startTime, endTime, durationMs }: ScheduleValues): string {
+  if (endTime || !startTime) return endTime;
+  return getTimePart(convertToLocalDateTime(parseWallClock(`${date}T${startTime}`) + durationMs, 0));
+}
+
+function getImpliedEndDate(values: ScheduleValues): string {
+  const { date, startTime } = values;
+  return startTime && getEndTime(values) <= startTime ? addLocalDays(date, 1) : date;
 }
 
 /** `source` is the interval to edit, or the date of a new one. */
@@ -37,6 +51,7 @@ export function createScheduleValues(source: LocalInterval | string): ScheduleVa
   const emptyValues = {
     startTime: '',
     endTime: '',
+    durationMs: HOUR_MS,
     endDate: '',
     isRepeating: false,
     repeatWeeklyUntil: '',
@@ -44,23 +59,26 @@ export function createScheduleValues(source: LocalInterval | string): ScheduleVa
   };
   if (typeof source === 'string') return { ...emptyValues, date: source };
 
+  const { localStartsAt, localEndsAt } = source;
   const values = {
     ...emptyValues,
-    date: getDatePart(source.localStartsAt),
-    startTime: getTimePart(source.localStartsAt),
-    endTime: getTimePart(source.localEndsAt),
+    date: getDatePart(localStartsAt),
+    startTime: getTimePart(localStartsAt),
+    durationMs: parseWallClock(localEndsAt) - parseWallClock(localStartsAt),
   };
-  const endDate = getDatePart(source.localEndsAt);
-  return endDate === getImpliedEndDate(values) ? values : { ...values, endDate };
+  const endDate = getDatePart(localEndsAt);
+  return endDate === getImpliedEndDate(values)
+    ? values
+    : { ...values, endDate, endTime: getTimePart(localEndsAt) };
 }
 
 /** Keeps the form's other values. */
 export function convertScheduleValues(values: ScheduleValues): SeriesInput {
-  const { date, startTime, endTime, endDate, isRepeating, repeatWeeklyUntil, excludedDates } = values;
+  const { date, startTime, endDate, isRepeating, repeatWeeklyUntil, excludedDates } = values;
   return {
     ...values,
     localStartsAt: `${date}T${startTime}`,
-    localEndsAt: `${endDate || getImpliedEndDate(values)}T${endTime}`,
+    localEndsAt: `${endDate || getImpliedEndDate(values)}T${getEndTime(values)}`,
     repeatWeeklyUntil: isRepeating ? repeatWeeklyUntil : undefined,
     excludedDates: isRepeating ? excludedDates : undefined,
   };
@@ -98,11 +116,9 @@ export const TIME_FIELDS: FieldDescriptor<ScheduleValues>[] = [
     label: 'Ends',
     type: 'time',
     errorName: 'localEndsAt',
+    getDisplayValue: getEndTime,
     getWarning: (values) =>
-      values.endTime !== '' &&
-      !values.endDate &&
-      getImpliedEndDate(values) !== values.date &&
-      'This ends on the next day.',
+      !values.endDate && getImpliedEndDate(values) !== values.date && 'This ends on the next day.',
   },
 ];
 
