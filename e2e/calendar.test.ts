@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { seedCommunity, seedEvent } from '../server/tests/support/parish-content';
 import { getButton, openLink, selectTabs, tapButton } from './support/actions';
 import { createParishioner, createTestParish, expect, test } from './support/fixtures';
+import { listScheduledTimes } from './support/rostering';
 import {
   confirmSheet,
   expectHeading,
@@ -18,11 +19,9 @@ function getEventCards(page: Page) {
 }
 
 function expectNotificationTimes(page: Page, expectedTimes: string[]) {
-  const listTimes = () =>
-    page.evaluate(() =>
-      window.previewDevice.notificationScheduler.scheduledNotifications.map(({ triggerAt }) => triggerAt),
-    );
-  return expect.poll(listTimes).toEqual(expectedTimes.map((time) => new Date(time)));
+  return expect
+    .poll(() => listScheduledTimes(page))
+    .toEqual(expectedTimes.map((time) => new Date(time).toISOString()));
 }
 
 test('the list and the month view filter events by type and community', async ({ server, openPhone }) => {
