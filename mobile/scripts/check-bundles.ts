@@ -49,7 +49,13 @@ const buildBundle = (platform: string, bundlePath: string, sourceMapPath: string
 /** `-output-source-map` moves the debug information out of the bytecode, as in both release builds. */
 const compileBytecode = (bundlePath: string, bytecodePath: string): void => {
   const flags = ['-emit-binary', '-O', '-output-source-map', '-w'];
-  execFileSync(resolveHermesc(), [...flags, '-out', bytecodePath, bundlePath], { stdio: 'inherit' });
+  const hermescArguments = [...flags, '-out', bytecodePath, bundlePath];
+  // The only Linux build of hermesc is a static x86-64 binary.
+  if (process.platform === 'linux' && process.arch !== 'x64') {
+    execFileSync('qemu-x86_64', [resolveHermesc(), ...hermescArguments], { stdio: 'inherit' });
+  } else {
+    execFileSync(resolveHermesc(), hermescArguments, { stdio: 'inherit' });
+  }
 };
 
 const listDevSources = (sourceMapPath: string): string[] => {
