@@ -59,7 +59,7 @@ const claimRecipientTokens = defineStatement<
 >(
   ({ noticeId, pushToken, preferenceName, throttledUntil, now }) => sql`
     with devices as (
-      select u.id as user_id, n.kind, sessions.push_token
+      select u.id as user_id, n.kind, push_token
       from notices n
       cross join lateral (
         select user_id from memberships
@@ -68,10 +68,13 @@ const claimRecipientTokens = defineStatement<
         union all select user_id from ministry_members where ministry_id = n.audience_id and status = 'active'
       ) recipient
       join users u on u.id = recipient.user_id
-      join sessions on sessions.user_id = u.id and sessions.expires_at > ${now}
+      -- With a plain join, the planner can start from every unexpired session.
+      cross join unnest(array(
+        select push_token from sessions
+        where user_id = u.id and expires_at > ${now} and push_token = coalesce(${pushToken}, push_token)
+      )) push_token
       where n.id = ${noticeId} and u.id is distinct from n.actor_id
         and (u.notify_prefs -> ${preferenceName}::text)::boolean
-        and sessions.push_token = coalesce(${pushToken}, sessions.push_token)
     ), unthrottled as (
       insert into push_throttles as stored (user_id, kind, notice_id, expires_at)
       select distinct user_id, kind, ${noticeId}::uuid, ${throttledUntil}::timestamptz
