@@ -8,6 +8,8 @@ import { type PooledDatabase, wrapClient } from './connection';
 export async function migrateDatabase({ $client: pool }: PooledDatabase): Promise<void> {
   const client = await pool.connect();
   try {
+    // A migration can read whole tables, which the pool's planner settings do not suit.
+    await client.query('reset all');
     await client.query(`select pg_advisory_lock(hashtext('lucerna_migrations'))`);
     await runMigrations({ pgPool: pool, logger: new Logger(() => () => undefined) });
     await migrate(wrapClient(client), { migrationsFolder: resolveServerPath('migrations') });

@@ -87,30 +87,18 @@ const selectInvitationCount = defineStatement<{ userId: string }, { count: numbe
 );
 
 function convertRow(row: AssignmentRow): OwnAssignment {
-  const {
-    assignmentId,
-    userId,
-    status,
-    updatedAt,
-    checkedInAt,
-    declineReasonCode,
-    declineComment,
-    wasCheckinAvailable,
-    teammateNames,
-    conflicts,
-  } = row;
   return {
-    id: assignmentId,
+    id: row.assignmentId,
     slotId: row.id,
-    userId,
-    status,
-    updatedAt,
-    checkedInAt,
-    declineReasonCode,
-    declineComment,
-    wasCheckinAvailable,
-    teammateNames,
-    conflicts,
+    userId: row.userId,
+    status: row.status,
+    updatedAt: row.updatedAt,
+    checkedInAt: row.checkedInAt,
+    declineReasonCode: row.declineReasonCode,
+    declineComment: row.declineComment,
+    wasCheckinAvailable: row.wasCheckinAvailable,
+    teammateNames: row.teammateNames,
+    conflicts: row.conflicts,
     slot: row,
   };
 }

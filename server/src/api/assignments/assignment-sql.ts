@@ -26,10 +26,10 @@ export function selectOverlapsSql(userId: SQL): SQL {
 export function listConflictsSql(userId: SQL): SQL {
   return sql`(
     select coalesce(json_agg(conflict order by "startsAt"), '[]')
-    from (${selectOverlapsSql(userId)}) overlap, lateral (
+    from (
       select overlap.id as "assignmentId", s.id as "slotId", s.title, ${selectIntervalSql('s')}
-      from slots s join ministries m on m.id = s.ministry_id join parishes p on p.id = m.parish_id
-      where s.id = overlap.slot_id
+      from (${selectOverlapsSql(userId)}) overlap join slots s on s.id = overlap.slot_id
+      join ministries m on m.id = s.ministry_id join parishes p on p.id = m.parish_id
     ) conflict
   )`;
 }

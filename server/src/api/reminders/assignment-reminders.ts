@@ -13,7 +13,9 @@ function selectRequiredSql(now: SQL): SQL {
     select a.id as assignment_id, a.user_id, a.slot_id, lead_minutes, ${remindAtSql} as remind_at
     from assignments a join slots s on s.id = a.slot_id,
       unnest(array[${sql.raw(ASSIGNMENT_REMINDER_LEAD_MINUTES.join())}]) lead_minutes
-    where a.status = 'confirmed' and a.user_id is not null and a.slot_ends_at > ${now} and ${remindAtSql} > ${now}`;
+    -- IS TRUE keeps a planner with no statistics away from the index of all live assignments.
+    where (a.status = 'confirmed') is true and a.user_id is not null
+      and a.slot_ends_at > ${now} and ${remindAtSql} > ${now}`;
 }
 
 /** When to remind an invitee who has not answered, or NULL if that time has passed. */
