@@ -2,6 +2,7 @@ import { ApiError, MINUTE_MS } from '@lucerna/contract';
 import { createSigner, createVerifier } from 'fast-jwt';
 
 const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
+const VERIFIED_TOKEN_CACHE_SIZE = 5000;
 
 export interface Identity {
   userId: string;
@@ -28,6 +29,8 @@ export function createAccessTokenCodec(jwtSecret: string): AccessTokenCodec {
     algorithms: ['HS256'],
     ignoreExpiration: true,
     requiredClaims: ['sub', 'sid', 'exp'],
+    // Saves only the signature check. Expiry, the session and roles are checked on every request.
+    cache: VERIFIED_TOKEN_CACHE_SIZE,
   });
 
   const readClaims = (token: string): AccessTokenClaims => {

@@ -109,13 +109,14 @@ export function registerEndpoint(
       response: { ...(response ? { 200: response } : { 204: z.null() }), '4xx': errorBodySchema },
     },
     async handler(request, reply) {
-      const context = { ...dependencies, now: dependencies.clock.getCurrentTime(), ...request.identity };
+      // On Node 20, adding a property after a leading spread takes several times as long as this order.
+      const context = { now: dependencies.clock.getCurrentTime(), ...dependencies, ...request.identity };
       const access = isPublic
         ? null
         : await authorizeRequest(context as SessionContext, policy, request as AddressedRequest);
       reply.code(response ? 200 : 204).header('cache-control', 'no-store');
       const runOperation = (operationContext: PublicContext): Promise<unknown> =>
-        handleRequest({ ...operationContext, access }, request, reply);
+        handleRequest({ access, ...operationContext }, request, reply);
       return acceptsIdempotencyKey
         ? runIdempotently(context as SessionContext, request, runOperation)
         : runOperation(context);

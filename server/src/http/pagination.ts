@@ -29,21 +29,8 @@ export async function fetchPage<Key extends string, Row extends Record<Key, unkn
   selectRows: (bounds: PageBounds<Key>) => Promise<Row[]>,
 ): Promise<Page<Row>> {
   const keyNames = Object.keys(keyTypes) as Key[];
-  const keyValues = cursor
-    ? decodeCursor(
-        cursor,
-        keyNames.map((name) => KEY_SCHEMAS[keyTypes[name]]),
-      )
-    : [];
-  const boundEntries = keyNames.map((name, index) => [
-    `after${name.charAt(0).toUpperCase()}${name.slice(1)}`,
-    keyValues[index],
-  ]);
-
-  const rows = await selectRows({
-    ...Object.fromEntries(boundEntries),
-    rowLimit: limit + 1,
-  } as PageBounds<Key>);
+  const afterValues = cursor ? decodeCursor(cursor, keyTypes) : {};
+  const rows = await selectRows({ rowLimit: limit + 1, ...afterValues } as PageBounds<Key>);
   const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
   return {
     items: rows.slice(0, limit),
@@ -53,10 +40,18 @@ export async function fetchPage<Key extends string, Row extends Record<Key, unkn
   };
 }
 
-function decodeCursor(cursor: string, keySchemas: z.ZodType[]): unknown[] {
+function decodeCursor(
+  cursor: string,
+  keyTypes: Record<string, keyof typeof KEY_SCHEMAS>,
+): Record<string, unknown> {
   try {
     const values = z.array(z.unknown()).parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
-    return keySchemas.map((schema, index) => schema.parse(values[index]));
+    return Object.fromEntries(
+      Object.entries(keyTypes).map(([name, keyType], index) => [
+        `after${name.charAt(0).toUpperCase()}${name.slice(1)}`,
+        KEY_SCHEMAS[keyType].parse(values[index]),
+      ]),
+    );
   } catch {
     throw createFieldError('cursor', 'Must be the nextCursor of the previous page');
   }

@@ -5,7 +5,7 @@ import * as z from 'zod';
 const MAX_REPORTED_ISSUE_COUNT = 50;
 
 /** Maps each top-level field to its first message. An issue with no path is reported under `rootName`. */
-export function createValidationError({ issues }: z.ZodError, rootName = 'body'): ApiError {
+function createValidationError({ issues }: z.ZodError, rootName = 'body'): ApiError {
   const fields: Record<string, string> = {};
   for (const { path, message } of issues.slice(0, MAX_REPORTED_ISSUE_COUNT))
     fields[String(path[0] ?? rootName)] ??= message;
