@@ -19,6 +19,7 @@ import {
   runBackgroundFetch,
   setAppState,
   setOnline,
+  TAB_ROLE,
 } from './support/app-driver';
 
 async function restartOffline() {
@@ -29,9 +30,9 @@ async function restartOffline() {
 describe('Pray', () => {
   test('a viewed day opens after an offline restart, and the next is "Not available offline"', async () => {
     await launchSignedIn();
-    await pressControl('tab', 'Pray');
+    await pressControl(TAB_ROLE, 'Pray');
     await restartOffline();
-    await pressControl('tab', 'Pray');
+    await pressControl(TAB_ROLE, 'Pray');
     expect(screen.getByText('The psalm of October 4.')).toBeOnTheScreen();
     await pressButton('Next day');
     expect(screen.getByText('Not available offline')).toBeOnTheScreen();
@@ -42,7 +43,7 @@ describe('Pray', () => {
   test('a day that times out offers a retry', async () => {
     await launchSignedIn();
     network.setFault(LITURGY_ROUTES.getLiturgyDay, 'held');
-    await pressControl('tab', 'Pray');
+    await pressControl(TAB_ROLE, 'Pray');
     await advanceTime(15_000);
     network.clearFaults();
     await pressButton('Try again');
@@ -51,7 +52,7 @@ describe('Pray', () => {
 
   test('the device keeps the 30 most recently viewed days, and evicts nothing else', async () => {
     await launchSignedIn();
-    await pressControl('tab', 'Pray');
+    await pressControl(TAB_ROLE, 'Pray');
     await pressButton('Next day');
     for (let index = 0; index < 30; index += 1) await pressButton('Previous day');
 
@@ -77,7 +78,7 @@ describe('My roster and Pending', () => {
     await openServeSegment('My roster');
     expect(screen.getByText('Sunday Mass')).toBeOnTheScreen();
     expect(screen.getByText(/offline · updated/)).toBeOnTheScreen();
-    await pressControl('tab', 'Pending (1)');
+    await pressControl(TAB_ROLE, 'Pending (1)');
     expect(screen.getByText('Vigil')).toBeOnTheScreen();
   });
 
@@ -99,7 +100,7 @@ describe('My roster and Pending', () => {
     await launchSignedIn();
     parish.setModules({ serve: false });
     await resumeApp();
-    expect(screen.queryByRole('tab', { name: /^Serve/ })).toBeNull();
+    expect(screen.queryByRole(TAB_ROLE, { name: /^Serve/ })).toBeNull();
     expect(readStoredText()).not.toContain('Sunday Mass');
   });
 
@@ -109,7 +110,7 @@ describe('My roster and Pending', () => {
     parish.inviteVolunteer();
     await resumeApp();
     await restartOffline();
-    expect(screen.getByRole('tab', { name: 'Serve, 1 invitation' })).toBeOnTheScreen();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Serve, 1 invitation' })).toBeOnTheScreen();
   });
 });
 
@@ -142,11 +143,11 @@ describe('Stored data', () => {
     for (const text of ['Sunday Mass', 'Rehearsal', 'Harvest supper'])
       expect(screen.getByText(text)).toBeOnTheScreen();
 
-    await pressControl('tab', 'Pray');
+    await pressControl(TAB_ROLE, 'Pray');
     expect(screen.getByText(/Samaritan/)).toBeOnTheScreen();
     await openServeSegment('Pending (1)');
     expect(screen.getByRole('button', { name: /^Confirm, Vigil/ })).toBeOnTheScreen();
-    await pressControl('tab', 'My roster');
+    await pressControl(TAB_ROLE, 'My roster');
     await pressButton(/^Sunday Mass/);
     expect(screen.getByText('Marta Silva')).toBeOnTheScreen();
   });

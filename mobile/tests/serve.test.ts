@@ -15,6 +15,7 @@ import {
   resumeApp,
   runAndAdvanceTime,
   setOnline,
+  TAB_ROLE,
 } from './support/app-driver';
 
 const TIMEOUT_MESSAGE = 'The server is taking too long to answer';
@@ -31,7 +32,7 @@ describe('Open positions', () => {
     expect(screen.getByText('2 places left')).toBeOnTheScreen();
     await pressButton(/^Take, Sunday Mass/);
     expect(screen.getByText('No open positions right now')).toBeOnTheScreen();
-    await pressControl('tab', 'My roster');
+    await pressControl(TAB_ROLE, 'My roster');
     expect(screen.getByRole('button', { name: /^Check in, Sunday Mass/ })).toBeOnTheScreen();
   });
 
@@ -39,7 +40,7 @@ describe('Open positions', () => {
     parish.seedSlot({ ministryId: parish.createMinistry({ name: 'Ushers', autoApprove: false }) });
     await launchInServe('Open positions');
     await pressButton(/^Take/);
-    await pressControl('tab', /^Pending/);
+    await pressControl(TAB_ROLE, /^Pending/);
     expect(screen.getByRole('heading', { name: 'Waiting for approval' })).toBeOnTheScreen();
     expect(device.notificationScheduler.scheduledNotifications).toEqual([]);
   });
@@ -64,7 +65,7 @@ describe('Open positions', () => {
     expect(screen.getByText(TIMEOUT_MESSAGE)).toBeOnTheScreen();
     expect(screen.getByText('No open positions right now')).toBeOnTheScreen();
     expect(network.listRequests(ASSIGNMENT_ROUTES.takeSlot)).toHaveLength(1);
-    await pressControl('tab', 'My roster');
+    await pressControl(TAB_ROLE, 'My roster');
     expect(screen.getByText('Confirmed')).toBeOnTheScreen();
   });
 
@@ -85,8 +86,8 @@ describe('Pending and My roster', () => {
     await launchSignedIn();
     await pressButton(/1 invitation to answer/);
     await pressButton(/^Confirm, Sunday Mass/);
-    expect(screen.getByRole('tab', { name: 'Pending' })).toBeSelected();
-    await pressControl('tab', 'My roster');
+    expect(screen.getByRole(TAB_ROLE, { name: 'Pending' })).toBeSelected();
+    await pressControl(TAB_ROLE, 'My roster');
     expect(screen.getByText('Confirmed')).toBeOnTheScreen();
     expect(device.notificationScheduler.scheduledNotifications).toMatchObject([
       { title: 'Reminder: Sunday Mass', triggerAt: new Date('2027-10-09T09:00Z') },
@@ -119,13 +120,13 @@ describe('Pending and My roster', () => {
     await launchSignedIn();
     network.setFault(ASSIGNMENT_ROUTES.listAssignments, 'held');
     await openServeSegment('My roster');
-    await pressControl('tab', 'Pending (1)');
+    await pressControl(TAB_ROLE, 'Pending (1)');
     network.clearFaults();
     await pressButton(/^Confirm/);
-    await pressControl('tab', 'My roster');
+    await pressControl(TAB_ROLE, 'My roster');
     await runAndAdvanceTime(network.releaseResponses);
     expect(screen.getByText('Confirmed')).toBeOnTheScreen();
-    expect(screen.getByRole('tab', { name: 'Pending' })).toBeOnTheScreen();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Pending' })).toBeOnTheScreen();
   });
 });
 

@@ -28,12 +28,13 @@ import {
   server,
   setOnline,
   submitSignIn,
+  TAB_ROLE,
 } from './support/app-driver';
 import { createUser } from './support/test-parish';
 
 function expectHomeScreen() {
   expect(screen.getByRole('heading', { name: 'St. Brigid Parish' })).toBeOnTheScreen();
-  expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+  expect(screen.getByRole(TAB_ROLE, { name: 'Home' })).toBeSelected();
 }
 
 function expectNoPersonalData() {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { usePagedResource } from '../store/use-resource';
 import { useSendWrite } from '../store/use-send-write';
+import { Button } from '../widgets/Button';
 import { Screen } from '../widgets/Screen';
 import { SectionedList } from '../widgets/SectionedList';
 import { NoticeCard, PushPermissionBanner } from './notice-widgets';
@@ -13,21 +14,24 @@ export const NoticesScreen = (): ReactElement => {
   const hasUnread = notices.data?.items.some(({ readAt }) => !readAt);
 
   return (
-    <Screen
-      title="Notices"
-      action={
-        hasUnread && {
-          label: 'Mark all as read',
-          icon: 'checkmark-done-outline',
-          onPress: () => sendWrite(NOTICE_ROUTES.markAllNoticesRead, {}),
-        }
-      }
-    >
+    <Screen title="Notices">
       <SectionedList
         resource={notices}
         getItemKey={({ id }) => id}
         renderItem={(notice) => <NoticeCard notice={notice} />}
-        header={<PushPermissionBanner />}
+        header={
+          <>
+            <PushPermissionBanner />
+            {hasUnread && (
+              <Button
+                variant="link"
+                icon="checkmark-done-outline"
+                label="Mark all as read"
+                onPress={() => sendWrite(NOTICE_ROUTES.markAllNoticesRead, {}, { shiftsLayout: true })}
+              />
+            )}
+          </>
+        }
         emptyState={{
           icon: 'notifications-outline',
           title: 'No notices yet',

@@ -34,7 +34,7 @@ export const MilestonesScreen = (): ReactElement => {
         {({ earned, upcoming }) => (
           <>
             <AppText color="detail" isCentered>
-              Marks along your own path of service. Only you see them.
+              Milestones on your own path of service. Only you see them.
             </AppText>
             <SectionTitle>Your journey</SectionTitle>
             <AppText>

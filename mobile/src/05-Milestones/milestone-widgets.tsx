@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { layoutStyles } from '../theme';
+import { useIsTextLarge } from '../utilities/use-is-text-large';
 import { AppText } from '../widgets/AppText';
 import { Card } from '../widgets/Card';
 import { Logo } from '../widgets/Logo';
@@ -14,7 +15,7 @@ interface EarnedMilestoneCardProps {
 
 export const EarnedMilestoneCard = ({ caption, title, detail }: EarnedMilestoneCardProps): ReactElement => (
   <Card outlineColor="accent" style={layoutStyles.row}>
-    <Logo width={44} />
+    <Logo width={useIsTextLarge() ? 28 : 44} />
     <View style={layoutStyles.fill}>
       <AppText variant="detail" color="accent">
         {caption}

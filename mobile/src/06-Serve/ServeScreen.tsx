@@ -24,16 +24,18 @@ export const ServeScreen = ({ navigation, route }: TabScreenProps<'Serve'>): Rea
         icon: 'time-outline',
         onPress: () => navigation.navigate('ServiceHistory'),
       }}
+      toolbar={
+        <SegmentedControl
+          options={[
+            { value: 'open', label: 'Open positions' },
+            { value: 'roster', label: 'My roster' },
+            { value: 'pending', label: appendCount('Pending', invitationCount) },
+          ]}
+          value={activeSegment}
+          onChange={selectSegment}
+        />
+      }
     >
-      <SegmentedControl
-        options={[
-          { value: 'open', label: 'Open positions' },
-          { value: 'roster', label: 'My roster' },
-          { value: 'pending', label: appendCount('Pending', invitationCount) },
-        ]}
-        value={activeSegment}
-        onChange={selectSegment}
-      />
       {activeSegment === 'open' && <OpenPositionList key={parishId} parishId={parishId} />}
       {activeSegment === 'roster' && <RosterList onBrowse={() => selectSegment('open')} />}
       {activeSegment === 'pending' && <PendingList />}

@@ -9,7 +9,8 @@ import type { StackScreenProps } from '../types/routes';
 import { joinDetails } from '../utilities/text';
 import { useIsAppActive } from '../utilities/use-is-app-active';
 import { AppText } from '../widgets/AppText';
-import { ResourcePlaceholder, ScrollContent, StaleDataBanner } from '../widgets/resource-views';
+import { LiveText } from '../widgets/LiveText';
+import { ResourcePlaceholder, ScrollContent } from '../widgets/resource-views';
 import { Screen } from '../widgets/Screen';
 import { AssigneeRow } from './AssigneeRow';
 import { countAssignees } from './staffing';
@@ -45,25 +46,28 @@ export const CheckinCodeScreen = ({ route }: StackScreenProps<'CheckinCode'>): R
   const slot = slotResource.data;
 
   return (
-    <Screen title={slot?.title}>
-      <StaleDataBanner resource={slotResource} />
-      <ScrollContent>
+    <Screen title="Check-in code">
+      <ScrollContent resource={slotResource}>
         {code.data && slot ? (
           <>
-            <AppText isCentered>
-              {joinDetails(formatLocalDateTime(slot.localStartsAt), slot.ministryName)}
-            </AppText>
             <FullWidthCode payload={code.data.payload} />
+            <View>
+              <AppText variant="title" isCentered>
+                {slot.title}
+              </AppText>
+              <AppText isCentered>
+                {joinDetails(formatLocalDateTime(slot.localStartsAt), slot.ministryName)}
+              </AppText>
+            </View>
             <AppText color="detail" isCentered>
               Volunteers tap Check in under My roster, then scan this code.
             </AppText>
-            <AppText
+            <LiveText
               role="heading"
-              aria-live="polite"
               variant="title"
               color="accent"
               isCentered
-            >{`${countAssignees(slot, ['checked_in'])} of ${countAssignees(slot, ROSTERED_STATUSES)} arrived`}</AppText>
+            >{`${countAssignees(slot, ['checked_in'])} of ${countAssignees(slot, ROSTERED_STATUSES)} arrived`}</LiveText>
             <View>
               {slot.assignments
                 .filter(({ status }) => isOccupyingStatus(status))

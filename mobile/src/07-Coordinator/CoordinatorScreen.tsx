@@ -14,7 +14,7 @@ import { useMembership } from '../store/store-hooks';
 import { usePagedResource, useResource } from '../store/use-resource';
 import { useSendWrite } from '../store/use-send-write';
 import type { CoordinatorSegment, StackScreenProps } from '../types/routes';
-import { formatMonth, getMonth, getMonthRange } from '../utilities/dates';
+import { formatMonth, getAdjacentMonth, getMonth, getMonthRange } from '../utilities/dates';
 import { appendCount } from '../utilities/text';
 import { useParishToday } from '../utilities/use-current-time';
 import { useLastValue } from '../utilities/use-last-value';
@@ -23,7 +23,7 @@ import { FloatingAddButton } from '../widgets/icon-buttons';
 import { ResourcePlaceholder, ScrollContent } from '../widgets/resource-views';
 import { Screen } from '../widgets/Screen';
 import { SectionedList } from '../widgets/SectionedList';
-import { SegmentedControl, type SelectOption } from '../widgets/selectors';
+import { PeriodStepper, SegmentedControl, type SelectOption } from '../widgets/selectors';
 import { useShowSheet } from '../widgets/sheet-context';
 import { showToast } from '../widgets/toasts';
 import { MemberList } from './MemberList';
@@ -122,20 +122,26 @@ export const CoordinatorScreen = ({ navigation, route }: StackScreenProps<'Coord
     <Screen
       title={name}
       action={hasSlots && { label: 'Ministry options', icon: 'ellipsis-horizontal', onPress: showOptions }}
+      toolbar={
+        <>
+          <SegmentedControl
+            options={segments.slice(hasSlots ? 0 : 1)}
+            value={segment}
+            onChange={(value) => navigation.setParams({ segment: value })}
+          />
+          {segment === 'slots' && (
+            <PeriodStepper
+              title={formatMonth(month)}
+              unitName="month"
+              onStep={(direction) => navigation.setParams({ month: getAdjacentMonth(month, direction) })}
+            />
+          )}
+        </>
+      }
     >
-      <SegmentedControl
-        options={segments.slice(hasSlots ? 0 : 1)}
-        value={segment}
-        onChange={(value) => navigation.setParams({ segment: value })}
-      />
       {segment === 'slots' && (
         <>
-          <MonthSlotList
-            slots={slots}
-            month={month}
-            today={today}
-            onMonthChange={(value) => navigation.setParams({ month: value })}
-          />
+          <MonthSlotList slots={slots} month={month} today={today} />
           <FloatingAddButton
             label="Add slot"
             onPress={() =>

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import { usePagedResource } from '../store/use-resource';
 import { useSendWrite } from '../store/use-send-write';
-import { joinDetails } from '../utilities/text';
+import { formatEmail, joinDetails } from '../utilities/text';
 import { AppText } from '../widgets/AppText';
 import { Button } from '../widgets/Button';
 import { IconButton } from '../widgets/icon-buttons';
@@ -83,7 +83,7 @@ const MemberRow = ({ member, isAdmin }: { member: MinistryMemberDetail; isAdmin:
         </>
       }
     >
-      <AppText variant="detail">{joinDetails(isCoordinator && 'Coordinator', email)}</AppText>
+      <AppText variant="detail">{joinDetails(isCoordinator && 'Coordinator', formatEmail(email))}</AppText>
     </PersonRow>
   );
 };
@@ -113,7 +113,9 @@ export const MemberList = ({
       emptyState={{
         icon: 'people-outline',
         title: 'No members found',
-        message: 'Parishioners ask to join under Groups & Ministries.',
+        message: searchText
+          ? 'Check the spelling, or try part of the name.'
+          : 'Parishioners ask to join under Groups & Ministries.',
       }}
     />
   );

@@ -10,34 +10,34 @@ import { StyleSheet, View } from 'react-native';
 
 import type { PagedResource } from '../store/use-resource';
 import { layoutStyles } from '../theme';
-import { formatMonth, getAdjacentMonth } from '../utilities/dates';
 import { formatCount, joinDetails } from '../utilities/text';
 import { useAppNavigation } from '../utilities/use-app-navigation';
 import { useCurrentTime } from '../utilities/use-current-time';
+import { useIsTextLarge } from '../utilities/use-is-text-large';
 import { AppText } from '../widgets/AppText';
 import { Button } from '../widgets/Button';
 import { Card } from '../widgets/Card';
 import { ProgressBar } from '../widgets/ProgressBar';
 import { Chevron } from '../widgets/rows';
 import { SectionedList } from '../widgets/SectionedList';
-import { PeriodStepper } from '../widgets/selectors';
 import { formatStaffingSummary, getStaffingLabel, listAssigneeNames } from './staffing';
 
 const StaffingCard = memo(({ slot }: { slot: RosteredSlot }): ReactElement => {
   const navigation = useAppNavigation();
   const { label, color } = getStaffingLabel(slot, useCurrentTime());
+  const isTextLarge = useIsTextLarge();
 
   return (
     <Card onPress={() => navigation.navigate('SlotDetail', { slotId: slot.id })}>
       <View style={layoutStyles.wrappingRow}>
-        <View style={styles.slotText}>
+        <View style={[styles.slotText, isTextLarge && styles.wideSlotText]}>
           <AppText variant="title">{slot.title}</AppText>
           <AppText variant="detail">
             {joinDetails(formatLocalTime(slot.localStartsAt), slot.communityName)}
           </AppText>
         </View>
-        <View style={layoutStyles.row}>
-          <AppText variant="detail" color={color}>
+        <View style={[layoutStyles.row, styles.status]}>
+          <AppText variant="detail" color={color} style={layoutStyles.shrink}>
             {label}
           </AppText>
           <Chevron />
@@ -53,10 +53,9 @@ interface MonthSlotListProps {
   slots: PagedResource<Page<RosteredSlot>>;
   month: string;
   today: string;
-  onMonthChange: (month: string) => void;
 }
 
-export const MonthSlotList = ({ slots, month, today, onMonthChange }: MonthSlotListProps): ReactElement => {
+export const MonthSlotList = ({ slots, month, today }: MonthSlotListProps): ReactElement => {
   const navigation = useAppNavigation();
   const now = useCurrentTime();
   const [showsEarlierDays, setShowsEarlierDays] = useState(false);
@@ -69,54 +68,50 @@ export const MonthSlotList = ({ slots, month, today, onMonthChange }: MonthSlotL
   );
 
   return (
-    <>
-      <PeriodStepper
-        title={formatMonth(month)}
-        unitName="month"
-        onStep={(direction) => onMonthChange(getAdjacentMonth(month, direction))}
-      />
-      <SectionedList
-        key={month}
-        resource={slots}
-        items={visibleSlots}
-        getItemKey={({ id }) => id}
-        getSectionTitle={({ localStartsAt }) => formatLocalDate(localStartsAt)}
-        renderItem={(slot) => <StaffingCard slot={slot} />}
-        header={
-          <View>
-            <AppText variant="detail" isCentered>
-              {monthSlots.length > 0 && !slots.hasNextPage && formatStaffingSummary(monthSlots)}
-            </AppText>
-            <View style={styles.links}>
-              {hiddenCount > 0 && (
-                <Button
-                  variant="link"
-                  label={`Show ${formatCount(hiddenCount, 'earlier slot')}`}
-                  onPress={() => setShowsEarlierDays(true)}
-                />
-              )}
-              {unfilledSlot && (
-                <Button
-                  variant="link"
-                  icon="person-add-outline"
-                  label="Fill open places"
-                  onPress={() => navigation.navigate('Invite', { slotId: unfilledSlot.id })}
-                />
-              )}
-            </View>
+    <SectionedList
+      key={month}
+      resource={slots}
+      items={visibleSlots}
+      getItemKey={({ id }) => id}
+      getSectionTitle={({ localStartsAt }) => formatLocalDate(localStartsAt)}
+      renderItem={(slot) => <StaffingCard slot={slot} />}
+      header={
+        <View>
+          <AppText variant="detail" isCentered>
+            {monthSlots.length > 0 && !slots.hasNextPage && formatStaffingSummary(monthSlots)}
+          </AppText>
+          <View style={styles.links}>
+            {hiddenCount > 0 && (
+              <Button
+                variant="link"
+                label={`Show ${formatCount(hiddenCount, 'earlier slot')}`}
+                onPress={() => setShowsEarlierDays(true)}
+              />
+            )}
+            {unfilledSlot && (
+              <Button
+                variant="link"
+                icon="person-add-outline"
+                label="Fill open places"
+                onPress={() => navigation.navigate('Invite', { slotId: unfilledSlot.id })}
+              />
+            )}
           </View>
-        }
-        emptyState={{
-          icon: 'calendar-outline',
-          title: 'No slots this month',
-          message: 'Tap + to add one, or a weekly series.',
-        }}
-      />
-    </>
+        </View>
+      }
+      emptyState={{
+        icon: 'calendar-outline',
+        title: 'No slots this month',
+        message: 'Tap + to add one, or a weekly series.',
+      }}
+    />
   );
 };
 
 const styles = StyleSheet.create({
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly', columnGap: 16 },
-  slotText: { flexGrow: 1, flexBasis: 150 },
+  // The gap keeps the label left of the floating button.
+  status: { gap: 28, maxWidth: '100%' },
+  slotText: { flexGrow: 1, flexBasis: 130 },
+  wideSlotText: { flexBasis: '100%' },
 });

@@ -27,13 +27,15 @@ export const PrayScreen = ({ navigation, route }: TabScreenProps<'Pray'>): React
       action={
         date !== today && { label: 'Go to today', icon: 'today-outline', onPress: () => selectDate(today) }
       }
+      toolbar={
+        <PeriodStepper
+          title={date === today ? `Today, ${formatLocalDate(date, 'MMMM d')}` : formatLocalDate(date)}
+          unitName="day"
+          isAtEnd={date >= addLocalDays(today, MAX_DAYS_AHEAD)}
+          onStep={(direction) => selectDate(addLocalDays(date, direction))}
+        />
+      }
     >
-      <PeriodStepper
-        title={date === today ? `Today, ${formatLocalDate(date, 'MMMM d')}` : formatLocalDate(date)}
-        unitName="day"
-        isAtEnd={date >= addLocalDays(today, MAX_DAYS_AHEAD)}
-        onStep={(direction) => selectDate(addLocalDays(date, direction))}
-      />
       <ResourceContent key={date} resource={liturgyDay}>
         {(day) => (
           <>

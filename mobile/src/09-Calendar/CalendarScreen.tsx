@@ -85,9 +85,13 @@ const ParishCalendar = ({ membership: { parish, role } }: { membership: UserMemb
         icon: filters ? 'funnel' : 'funnel-outline',
         onPress: toggleFilters,
       }}
+      toolbar={
+        <>
+          <SegmentedControl options={VIEW_OPTIONS} value={view} onChange={setView} />
+          {isMonthView && <PeriodStepper title={formatMonth(month)} unitName="month" onStep={stepMonth} />}
+        </>
+      }
     >
-      <SegmentedControl options={VIEW_OPTIONS} value={view} onChange={setView} />
-      {isMonthView && <PeriodStepper title={formatMonth(month)} unitName="month" onStep={stepMonth} />}
       <SectionedList
         key={view}
         resource={events}

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, layoutStyles, radii, SCREEN_MARGIN } from '../theme';
 import { getMonth, getMonthRange, getWeekdayIndex } from '../utilities/dates';
 import { formatCount } from '../utilities/text';
+import { useIsTextLarge } from '../utilities/use-is-text-large';
 import { AppText } from '../widgets/AppText';
 import { PressTarget } from '../widgets/PressTarget';
 
@@ -20,6 +21,7 @@ interface MonthGridProps {
 export const MonthGrid = ({ today, selectedDate, countEvents, onSelect }: MonthGridProps): ReactElement => {
   const month = getMonth(selectedDate);
   const { from, to } = getMonthRange(month);
+  const isTextLarge = useIsTextLarge();
 
   const renderDay = (date: string): ReactElement => {
     if (getMonth(date) !== month) return <View key={date} style={styles.day} />;
@@ -33,7 +35,7 @@ export const MonthGrid = ({ today, selectedDate, countEvents, onSelect }: MonthG
         onPress={() => onSelect(date)}
         style={[styles.day, date === today && styles.today, date === selectedDate && styles.selectedDay]}
       >
-        <AppText>{formatLocalDate(date, 'd')}</AppText>
+        <AppText variant={isTextLarge ? 'label' : 'body'}>{formatLocalDate(date, 'd')}</AppText>
         <View style={[styles.marker, eventCount > 0 && styles.visibleMarker]} />
       </PressTarget>
     );

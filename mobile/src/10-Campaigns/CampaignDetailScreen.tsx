@@ -6,6 +6,7 @@ import { useMembership } from '../store/store-hooks';
 import { useResource } from '../store/use-resource';
 import { useSendWrite } from '../store/use-send-write';
 import type { StackScreenProps } from '../types/routes';
+import { useIsTextLarge } from '../utilities/use-is-text-large';
 import { AppText } from '../widgets/AppText';
 import { Button } from '../widgets/Button';
 import { ResourceContent } from '../widgets/resource-views';
@@ -20,6 +21,7 @@ export const CampaignDetailScreen = ({
 }: StackScreenProps<'CampaignDetail'>): ReactElement => {
   const params = { id: route.params.campaignId };
   const sendWrite = useSendWrite();
+  const isTextLarge = useIsTextLarge();
   const resource = useResource(CAMPAIGN_ROUTES.getCampaign, { params });
   const { role, userId } = useMembership(resource.data?.parishId);
   const contactName = resource.data?.coordinatorName ?? 'the parish office';
@@ -32,7 +34,8 @@ export const CampaignDetailScreen = ({
     showToast(`Thank you. We have told ${contactName}`);
   };
 
-  const footer = resource.data?.isOpen && !resource.data.isInterested && !receivesOffers && (
+  // With large text, the consent sentence is too high for a fixed footer.
+  const offerControls = resource.data?.isOpen && !resource.data.isInterested && !receivesOffers && (
     <>
       <AppText
         variant="detail"
@@ -53,7 +56,7 @@ export const CampaignDetailScreen = ({
           onPress: () => navigation.navigate('CampaignForm', { campaign: resource.data }),
         }
       }
-      footer={footer}
+      footer={!isTextLarge && offerControls}
     >
       <ResourceContent resource={resource}>
         {(campaign) => (
@@ -70,6 +73,7 @@ export const CampaignDetailScreen = ({
                 />
               )}
             </View>
+            {isTextLarge && offerControls}
           </>
         )}
       </ResourceContent>

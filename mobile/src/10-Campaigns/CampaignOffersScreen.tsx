@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { usePagedResource } from '../store/use-resource';
 import type { StackScreenProps } from '../types/routes';
+import { formatEmail } from '../utilities/text';
 import { AppText } from '../widgets/AppText';
 import { IconButton } from '../widgets/icon-buttons';
 import { PersonRow } from '../widgets/rows';
@@ -36,7 +37,7 @@ export const CampaignOffersScreen = ({ route }: StackScreenProps<'CampaignOffers
               />
             }
           >
-            <AppText variant="detail">{offer.email}</AppText>
+            <AppText variant="detail">{formatEmail(offer.email)}</AppText>
             <AppText variant="detail">{offer.phone}</AppText>
           </PersonRow>
         )}

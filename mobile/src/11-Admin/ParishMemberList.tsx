@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import { ROLE_LABELS } from '../02-Parishes/role-labels';
 import { usePagedResource } from '../store/use-resource';
+import { formatEmail } from '../utilities/text';
 import { AppText } from '../widgets/AppText';
 import { PersonRow } from '../widgets/rows';
 import { SectionedList } from '../widgets/SectionedList';
@@ -28,7 +29,7 @@ export const ParishMemberList = ({ parishId, renderAction }: ParishMemberListPro
       getItemKey={({ userId }) => userId}
       renderItem={(member) => (
         <PersonRow displayName={member.displayName} accessory={renderAction(member)}>
-          <AppText variant="detail">{member.email}</AppText>
+          <AppText variant="detail">{formatEmail(member.email)}</AppText>
           <AppText variant="detail" color="accent">
             {member.role !== 'parishioner' && ROLE_LABELS[member.role]}
           </AppText>
@@ -38,7 +39,7 @@ export const ParishMemberList = ({ parishId, renderAction }: ParishMemberListPro
       emptyState={{
         icon: 'search-outline',
         title: 'No member found',
-        message: 'People appear here once they have joined the parish in the app.',
+        message: 'Check the spelling. People appear here once they have joined the parish in the app.',
       }}
     />
   );

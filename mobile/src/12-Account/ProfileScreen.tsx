@@ -12,6 +12,7 @@ import { useSendWrite } from '../store/use-send-write';
 import { layoutStyles } from '../theme';
 import type { StackScreenProps } from '../types/routes';
 import { joinDetails } from '../utilities/text';
+import { formatEmail } from '../utilities/text';
 import { useAppNavigation } from '../utilities/use-app-navigation';
 import { AppText, SectionTitle } from '../widgets/AppText';
 import { Button } from '../widgets/Button';
@@ -114,7 +115,7 @@ export const ProfileScreen = ({ navigation }: StackScreenProps<'Profile'>): Reac
             />
           }
         >
-          <AppText variant="detail">{email}</AppText>
+          <AppText variant="detail">{formatEmail(email)}</AppText>
           <AppText variant="detail">{phone}</AppText>
         </PersonRow>
         <SectionTitle>Your parishes</SectionTitle>

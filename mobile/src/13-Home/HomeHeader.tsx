@@ -6,6 +6,7 @@ import { useCurrentUser, useMembership, useStoreDispatch } from '../store/store-
 import { layoutStyles, SCREEN_MARGIN } from '../theme';
 import { joinDetails } from '../utilities/text';
 import { useAppNavigation } from '../utilities/use-app-navigation';
+import { useIsTextLarge } from '../utilities/use-is-text-large';
 import { AppText } from '../widgets/AppText';
 import { Avatar } from '../widgets/badges';
 import { Icon } from '../widgets/Icon';
@@ -19,6 +20,7 @@ export const HomeHeader = ({ unreadCount }: { unreadCount: number }): ReactEleme
   const showSheet = useShowSheet();
   const { displayName, memberships } = useCurrentUser();
   const activeParish = useMembership().parish;
+  const isTextLarge = useIsTextLarge();
 
   const showParishes = (): void =>
     showSheet({
@@ -32,15 +34,23 @@ export const HomeHeader = ({ unreadCount }: { unreadCount: number }): ReactEleme
     });
 
   const parishName = (
-    <AppText role="heading" variant="title" isCentered numberOfLines={2} style={layoutStyles.shrink}>
+    <AppText
+      role="heading"
+      variant={isTextLarge ? 'control' : 'title'}
+      isCentered
+      numberOfLines={2}
+      style={layoutStyles.shrink}
+    >
       {activeParish.name}
     </AppText>
   );
 
   return (
     <View style={styles.header}>
-      <PressTarget aria-label="Profile" onPress={() => navigation.navigate('Profile')} style={styles.avatar}>
-        <Avatar displayName={displayName} />
+      <PressTarget onPress={() => navigation.navigate('Profile')} style={styles.avatar}>
+        <View role="img" aria-label="Profile">
+          <Avatar displayName={displayName} />
+        </View>
       </PressTarget>
       {memberships.length > 1 ? (
         <PressTarget
@@ -68,9 +78,10 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 4,
     minHeight: 68,
-    paddingHorizontal: SCREEN_MARGIN,
+    paddingLeft: SCREEN_MARGIN,
+    paddingRight: 8,
+    paddingVertical: 6,
   },
   avatar: { alignItems: 'flex-start' },
   parish: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 4 },

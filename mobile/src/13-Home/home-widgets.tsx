@@ -1,6 +1,6 @@
 import { type Home, isActionAvailable, type OwnAssignment } from '@lucerna/contract';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SlotSummary } from '../06-Serve/serve-widgets';
 import { useMembership } from '../store/store-hooks';
@@ -15,6 +15,8 @@ import { Card, Divider } from '../widgets/Card';
 import { Icon, type IconName } from '../widgets/Icon';
 import { PressTarget } from '../widgets/PressTarget';
 import { Chevron } from '../widgets/rows';
+
+const MIN_TILE_WIDTH = 80;
 
 export const NextAssignmentCard = ({
   assignment: { id, status, slot },
@@ -95,13 +97,19 @@ export const GospelCard = ({
 export const FeatureTiles = (): ReactElement => {
   const navigation = useAppNavigation();
   const { role, parish } = useMembership();
+  const hasFourTiles = parish.modules.campaigns && parish.modules.points && role === 'admin';
+  // Tiles have equal widths: up to three on one row, or four on two rows.
+  const tileSize = {
+    flexBasis: hasFourTiles ? '40%' : '25%',
+    minWidth: MIN_TILE_WIDTH * useWindowDimensions().fontScale,
+  } as const;
 
   const renderTile = (
     screenName: 'Ministries' | 'Campaigns' | 'Milestones' | 'Admin',
     icon: IconName,
     label: string,
   ): ReactElement => (
-    <Card onPress={() => navigation.navigate(screenName)} style={styles.tile}>
+    <Card onPress={() => navigation.navigate(screenName)} style={[styles.tile, tileSize]}>
       <Icon name={icon} size={26} />
       <AppText variant="detail" color="text" isCentered>
         {label}
@@ -124,10 +132,10 @@ const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   tile: {
     flexGrow: 1,
-    minWidth: 108,
+    justifyContent: 'flex-start',
     alignItems: 'center',
     gap: 2,
-    paddingHorizontal: 6,
+    paddingHorizontal: 4,
     paddingVertical: 12,
   },
 });

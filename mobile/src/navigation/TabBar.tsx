@@ -9,7 +9,7 @@ import { formatCount } from '../utilities/text';
 import { AppText } from '../widgets/AppText';
 import { CountBadge } from '../widgets/badges';
 import { Icon } from '../widgets/Icon';
-import { PressTarget } from '../widgets/PressTarget';
+import { PressTarget, TAB_ROLE } from '../widgets/PressTarget';
 
 const TAB_ICONS = { Home: 'home', Pray: 'book', Calendar: 'calendar', Serve: 'hand-left' } as const;
 
@@ -26,19 +26,19 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <PressTarget
             key={key}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             aria-label={badgeCount > 0 ? `${name}, ${formatCount(badgeCount, 'invitation')}` : name}
             onPress={() => navigation.navigate(name, params)}
             style={styles.tab}
           >
-            <View style={styles.icon}>
-              <Icon name={isSelected ? iconName : `${iconName}-outline`} size={26} color={color} />
-              <CountBadge count={badgeCount} />
-            </View>
+            <Icon name={isSelected ? iconName : `${iconName}-outline`} size={26} color={color} />
             <AppText variant="badge" color={color}>
               {name}
             </AppText>
+            <View style={styles.badgeAnchor}>
+              <CountBadge count={badgeCount} />
+            </View>
           </PressTarget>
         );
       })}
@@ -53,6 +53,6 @@ const styles = StyleSheet.create({
     borderTopColor: colors.divider,
     backgroundColor: colors.screen,
   },
-  tab: { flexGrow: 1, alignItems: 'center', paddingBottom: 8 },
-  icon: { width: 56, alignItems: 'center', paddingTop: 8 },
+  tab: { flexGrow: 1, alignItems: 'center', paddingVertical: 8 },
+  badgeAnchor: { position: 'absolute', top: 0, bottom: 0, width: 56 },
 });

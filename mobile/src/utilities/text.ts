@@ -20,3 +20,8 @@ export function getInitials(displayName: string): string {
     .join('')
     .toUpperCase();
 }
+
+/** Inserts a zero-width space, so that an email that needs two lines wraps before its domain. */
+export function formatEmail(email: string): string {
+  return email.replace('@', '\u200B@');
+}

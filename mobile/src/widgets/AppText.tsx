@@ -6,10 +6,16 @@ import { type ColorName, colors, textStyles } from '../theme';
 type TextVariant = keyof typeof textStyles;
 
 // Display sizes grow less than body text, as in both platforms' type scales, so that a word still fits a line.
+// The limit of `badge` keeps four tab labels on one row.
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   brand: 1.25,
   heading: 1.25,
   subheading: 1.25,
+  largeTitle: 1.6,
+  title: 1.75,
+  button: 1.6,
+  control: 1.6,
+  badge: 1.6,
 };
 
 interface AppTextProps extends TextProps {
@@ -37,13 +43,16 @@ export const AppText = ({
     </Text>
   ) : null;
 
-export const SectionTitle = ({ children }: { children: string }): ReactElement => (
-  <AppText role="heading" variant="title" color="accent" style={styles.sectionTitle}>
+export const SectionTitle = ({
+  children,
+  style,
+}: Pick<TextProps, 'style'> & { children: string }): ReactElement => (
+  <AppText role="heading" variant="title" color="accent" style={[styles.sectionTitle, style]}>
     {children}
   </AppText>
 );
 
 const styles = StyleSheet.create({
   centered: { textAlign: 'center', maxWidth: '100%' },
-  sectionTitle: { marginTop: 6 },
+  sectionTitle: { maxWidth: '100%', marginTop: 6 },
 });

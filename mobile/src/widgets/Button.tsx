@@ -1,11 +1,16 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { type ColorName, colors, layoutStyles, radii } from '../theme';
+import { useIsTextLarge } from '../utilities/use-is-text-large';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { PressTarget } from './PressTarget';
 import type { PressHandler } from './use-async-action';
+
+const FLEXIBLE_WIDTH = 124;
+/** With large text, a longer label needs the icon's room to stay on one line. */
+const MAX_LARGE_LABEL_LENGTH = 14;
 
 const LABEL_COLORS = {
   primary: 'text',
@@ -24,7 +29,7 @@ export interface ButtonProps {
   isDisabled?: boolean;
   /** Shows progress for an action that the keyboard can also start. */
   isBusy?: boolean;
-  /** Shares the width of a wrapping row with its siblings. */
+  /** Shares the width of a wrapping row equally with its siblings. */
   isFlexible?: boolean;
 }
 
@@ -39,23 +44,29 @@ export const Button = ({
   isFlexible,
 }: ButtonProps): ReactElement => {
   const color = LABEL_COLORS[variant];
+  const { fontScale } = useWindowDimensions();
+  const hasRoomForIcon = !useIsTextLarge() || label.length <= MAX_LARGE_LABEL_LENGTH;
 
   return (
     <PressTarget
       aria-label={objectName ? `${label}, ${objectName}` : label}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.button, styles[variant], isFlexible && styles.flexible]}
+      style={[
+        styles.button,
+        styles[variant],
+        isFlexible && { flexGrow: 1, flexBasis: FLEXIBLE_WIDTH * fontScale },
+      ]}
     >
       {(isPending) => (
         <>
           {isPending || isBusy ? (
             <ActivityIndicator aria-hidden color={colors[color]} />
           ) : (
-            icon && <Icon name={icon} size={20} color={color} />
+            icon && hasRoomForIcon && <Icon name={icon} size={20} color={color} />
           )}
           <AppText
-            variant={variant === 'link' ? 'body' : 'title'}
+            variant={variant === 'link' ? 'body' : 'button'}
             color={color}
             isCentered
             style={layoutStyles.shrink}
@@ -74,11 +85,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 8,
     maxWidth: '100%',
-    paddingHorizontal: 10,
+    paddingHorizontal: 8,
     paddingVertical: 6,
     borderRadius: radii.button,
   },
-  flexible: { flexGrow: 1, minWidth: 124 },
   primary: { backgroundColor: colors.primary },
   outline: { borderWidth: 1, borderColor: colors.accent },
   accent: { paddingHorizontal: 14, backgroundColor: colors.accent },

@@ -1,8 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import {
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
 
 import { MIN_TARGET_SIZE } from '../theme';
 import { type PressHandler, useAsyncAction } from './use-async-action';
+
+/** iOS has no accessibility trait for `tab`. React Navigation's tab bar also uses `button` there. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface PressTargetProps extends Omit<PressableProps, 'style' | 'onPress' | 'children'> {
   /** If it returns a promise, a second press is ignored until it settles, and a rejection shows a toast. */

@@ -6,10 +6,14 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { colors, layoutStyles, MIN_TARGET_SIZE, SCREEN_MARGIN } from '../theme';
 import { useAppNavigation } from '../utilities/use-app-navigation';
+import { useIsTextLarge } from '../utilities/use-is-text-large';
 import { AppText } from './AppText';
 import { type IconAction, IconButton } from './icon-buttons';
+import { ScrollHeaderContext } from './scroll-header-context';
 
 const MAX_LARGE_TITLE_LENGTH = 12;
+/** A longer title needs more than two lines of the header, so it scrolls with the content. */
+const MAX_FIXED_TITLE_LENGTHS = { defaultText: 30, largeText: 20 };
 
 interface HeaderProps {
   title?: string;
@@ -19,6 +23,8 @@ interface HeaderProps {
 interface ScreenProps extends HeaderProps {
   /** Replaces the back button, `title` and `action`. */
   header?: ReactNode;
+  /** Selectors above the content. They scroll with it if the text is large or the title is long. */
+  toolbar?: ReactNode;
   /** Stays visible under the scrolling content, and above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
@@ -27,6 +33,7 @@ interface ScreenProps extends HeaderProps {
 const ScreenHeader = ({ title = '', action }: HeaderProps): ReactElement => {
   const navigation = useAppNavigation();
   const route = useRoute();
+  const isTextLarge = useIsTextLarge();
   const isStacked = useNavigationState(
     ({ type, routes }) => type === 'stack' && routes[0]?.key !== route.key,
   );
@@ -41,9 +48,8 @@ const ScreenHeader = ({ title = '', action }: HeaderProps): ReactElement => {
       <View style={layoutStyles.fill}>
         <AppText
           role="heading"
-          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'subheading' : 'heading'}
+          variant={isTextLarge || title.length > MAX_LARGE_TITLE_LENGTH ? 'subheading' : 'heading'}
           isCentered
-          numberOfLines={3}
         >
           {title}
         </AppText>
@@ -53,14 +59,35 @@ const ScreenHeader = ({ title = '', action }: HeaderProps): ReactElement => {
   );
 };
 
-export const Screen = ({ title, action, header, footer, children }: ScreenProps): ReactElement => {
+export const Screen = ({
+  title = '',
+  action,
+  header,
+  toolbar,
+  footer,
+  children,
+}: ScreenProps): ReactElement => {
   const hasTabBar = use(TabBarLayoutContext) !== undefined;
+  const isTextLarge = useIsTextLarge();
+  const isTitleLong = title.length > MAX_FIXED_TITLE_LENGTHS[isTextLarge ? 'largeText' : 'defaultText'];
+  const scrollHeader =
+    isTextLarge || isTitleLong ? (
+      <>
+        <AppText role="heading" variant="subheading" style={styles.longTitle}>
+          {isTitleLong && title}
+        </AppText>
+        {toolbar}
+      </>
+    ) : null;
 
   return (
     <SafeAreaView edges={hasTabBar ? ['top', 'left', 'right'] : undefined} style={styles.screen}>
       <KeyboardAvoidingView behavior="padding" style={layoutStyles.fill}>
-        {header === undefined ? <ScreenHeader title={title} action={action} /> : header}
-        <View style={layoutStyles.fill}>{children}</View>
+        {header === undefined ? <ScreenHeader title={isTitleLong ? '' : title} action={action} /> : header}
+        {!scrollHeader && toolbar}
+        <View style={layoutStyles.fill}>
+          <ScrollHeaderContext value={scrollHeader}>{children}</ScrollHeaderContext>
+        </View>
         {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>
     </SafeAreaView>
@@ -77,5 +104,6 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   headerSide: { width: MIN_TARGET_SIZE },
+  longTitle: { marginHorizontal: SCREEN_MARGIN, marginBottom: 12 },
   footer: { gap: 10, padding: SCREEN_MARGIN, paddingTop: 10 },
 });

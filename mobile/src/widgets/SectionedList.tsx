@@ -4,8 +4,14 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import type { PagedResource, Resource } from '../store/use-resource';
 import { layoutStyles } from '../theme';
 import { SectionTitle } from './AppText';
+import { Button } from './Button';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
-import { LoadingIndicator, ResourcePlaceholder, StaleDataBanner, useRefreshControl } from './resource-views';
+import {
+  LoadingIndicator,
+  ResourcePlaceholder,
+  useContentHeaders,
+  useRefreshControl,
+} from './resource-views';
 
 interface SectionedListProps<Item> {
   resource: Resource<{ items: Item[] }> & Partial<PagedResource<unknown>>;
@@ -35,6 +41,12 @@ export const SectionedList = <Item,>({
   itemLayout = 'cards',
 }: SectionedListProps<Item>): ReactElement => {
   const refreshControl = useRefreshControl(resource);
+  const { fixedHeader, scrollHeader } = useContentHeaders(resource);
+  const nextPageStatus = resource.failure ? (
+    <Button variant="link" label="Load more" onPress={resource.refetch} />
+  ) : (
+    <LoadingIndicator />
+  );
 
   const renderRow = ({ item, index }: { item: Item; index: number }): ReactElement => {
     const title = getSectionTitle?.(item);
@@ -44,7 +56,7 @@ export const SectionedList = <Item,>({
       <View style={itemLayout === 'cards' && styles.cardGap}>
         {startsSection && (
           <View style={[layoutStyles.wrappingRow, layoutStyles.spaceBetween, styles.sectionHeader]}>
-            <SectionTitle>{title}</SectionTitle>
+            <SectionTitle style={styles.sectionTitle}>{title}</SectionTitle>
             {renderSectionAction?.(item)}
           </View>
         )}
@@ -55,17 +67,22 @@ export const SectionedList = <Item,>({
 
   return (
     <>
-      <StaleDataBanner resource={resource} />
+      {fixedHeader}
       <FlatList
         tabIndex={0}
         data={items}
         keyExtractor={getItemKey}
         renderItem={renderRow}
-        ListHeaderComponent={header}
+        ListHeaderComponent={
+          <>
+            {scrollHeader}
+            {header}
+          </>
+        }
         ListEmptyComponent={
           resource.data ? <EmptyState {...emptyState} /> : <ResourcePlaceholder resource={resource} />
         }
-        ListFooterComponent={resource.hasNextPage && !resource.failure ? <LoadingIndicator /> : undefined}
+        ListFooterComponent={resource.hasNextPage ? nextPageStatus : undefined}
         onEndReached={resource.loadNextPage}
         refreshControl={refreshControl}
         windowSize={7}
@@ -79,6 +96,8 @@ export const SectionedList = <Item,>({
 const styles = StyleSheet.create({
   // The last row can scroll clear of a floating button.
   content: { paddingBottom: 84 },
-  sectionHeader: { marginBottom: 8 },
+  sectionHeader: { rowGap: 0 },
+  // A title is as high as a section's action, so that both kinds of section start at the same position.
+  sectionTitle: { marginTop: 11, marginBottom: 11 },
   cardGap: { paddingBottom: 10 },
 });

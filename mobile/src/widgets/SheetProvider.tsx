@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
-import { Keyboard, KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getRequestFailure } from '../store/request-error';
@@ -9,6 +9,7 @@ import { Button } from './Button';
 import { ErrorMessage } from './ErrorMessage';
 import { ActionRow } from './rows';
 import { type SheetContent, SheetContext } from './sheet-context';
+import { SheetModal } from './SheetModal';
 import { TextField } from './TextField';
 
 const INPUT_DELAY_MS = 600;
@@ -55,14 +56,7 @@ const Sheet = ({ content, onClose }: { content: SheetContent; onClose: () => voi
   }, [content]);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={dismissSheet}
-    >
+    <SheetModal aria-label={title} onRequestClose={dismissSheet}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.overlay, { paddingTop: insets.top }, content !== interactiveContent && styles.inert]}
@@ -105,7 +99,7 @@ const Sheet = ({ content, onClose }: { content: SheetContent; onClose: () => voi
           </View>
         </ScrollView>
       </KeyboardAvoidingView>
-    </Modal>
+    </SheetModal>
   );
 };
 

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, type Ref, useEffect, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps, useWindowDimensions, View } from 'react-native';
 
 import { colors, MIN_TARGET_SIZE, textStyles } from '../theme';
 import { AppText } from './AppText';
@@ -32,6 +32,7 @@ export const TextField = ({
   ...inputProps
 }: TextFieldProps): ReactElement => {
   const [isRevealed, setIsRevealed] = useState(false);
+  const { fontScale } = useWindowDimensions();
 
   return (
     <FieldFrame label={label} hasError={hasError}>
@@ -40,7 +41,13 @@ export const TextField = ({
         secureTextEntry={secureTextEntry && !isRevealed}
         keyboardAppearance="dark"
         selectionColor={colors.accent}
-        style={[styles.input, inputProps.multiline && styles.multiline]}
+        style={[
+          styles.input,
+          inputProps.multiline && [
+            styles.multiline,
+            { minHeight: 80 * fontScale, maxHeight: 120 + 80 * fontScale },
+          ],
+        ]}
         {...inputProps}
       />
       {secureTextEntry && (
@@ -82,7 +89,9 @@ export const SearchField = ({
       {text ? (
         <IconButton label="Clear" icon="close" onPress={() => setText('')} />
       ) : (
-        <Icon name="search-outline" />
+        <View style={styles.searchIcon}>
+          <Icon name="search-outline" />
+        </View>
       )}
     </TextField>
   );
@@ -106,5 +115,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 0,
     paddingVertical: 8,
   },
-  multiline: { minHeight: 72, maxHeight: 200, textAlignVertical: 'top' },
+  searchIcon: { width: MIN_TARGET_SIZE, alignItems: 'center' },
+  multiline: { textAlignVertical: 'top' },
 });

@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
   count: {
     position: 'absolute',
     top: 2,
-    right: 2,
+    right: 0,
     minWidth: 18,
     alignItems: 'center',
     paddingHorizontal: 5,

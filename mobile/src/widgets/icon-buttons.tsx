@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { type ColorName, colors, radii, SCREEN_MARGIN } from '../theme';
+import { useIsTextLarge } from '../utilities/use-is-text-large';
 import { CountBadge } from './badges';
+import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { PressTarget } from './PressTarget';
 import type { PressHandler } from './use-async-action';
@@ -33,14 +35,21 @@ export const IconButton = ({
   </PressTarget>
 );
 
-export const FloatingAddButton = ({ label, onPress }: Omit<IconAction, 'icon'>): ReactElement => (
-  <PressTarget aria-label={label} onPress={onPress} style={[styles.iconButton, styles.floating]}>
-    <Icon name="add" size={32} color="screen" />
-  </PressTarget>
-);
+/** Sits under the content if the text is large, because it would cover a whole word. */
+export const FloatingAddButton = ({ label, onPress }: Omit<IconAction, 'icon'>): ReactElement =>
+  useIsTextLarge() ? (
+    <View style={styles.docked}>
+      <Button variant="accent" icon="add" label={label} onPress={onPress} />
+    </View>
+  ) : (
+    <PressTarget aria-label={label} onPress={onPress} style={[styles.iconButton, styles.floating]}>
+      <Icon name="add" size={32} color="screen" />
+    </PressTarget>
+  );
 
 const styles = StyleSheet.create({
   iconButton: { alignItems: 'center' },
+  docked: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 10 },
   floating: {
     position: 'absolute',
     right: SCREEN_MARGIN,

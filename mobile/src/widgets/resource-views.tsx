@@ -1,5 +1,5 @@
 import { countLocalDays, formatLocalDate, formatLocalTime } from '@lucerna/contract';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, use, useState } from 'react';
 import {
   ActivityIndicator,
   RefreshControl,
@@ -19,6 +19,7 @@ import { AppText } from './AppText';
 import { EmptyState } from './EmptyState';
 import { Icon } from './Icon';
 import { PressTarget } from './PressTarget';
+import { ScrollHeaderContext } from './scroll-header-context';
 
 interface ResourceProps {
   resource: Resource<unknown>;
@@ -26,7 +27,7 @@ interface ResourceProps {
 
 export const LoadingIndicator = (): ReactElement => (
   <View style={[layoutStyles.centered, styles.loading]}>
-    <ActivityIndicator aria-label="Loading" size="large" color={colors.accent} />
+    <ActivityIndicator accessible accessibilityLabel="Loading" size="large" color={colors.accent} />
   </View>
 );
 
@@ -53,7 +54,7 @@ export const ResourcePlaceholder = ({
 };
 
 /** States the age of data that could not be refreshed. */
-export const StaleDataBanner = ({
+const StaleDataBanner = ({
   resource: { data, failure, updatedAt, refetch },
 }: ResourceProps): ReactElement | null => {
   const isOnline = useIsOnline();
@@ -82,6 +83,23 @@ export const StaleDataBanner = ({
   );
 };
 
+/** Places the stale-data banner under the toolbar, whether that is fixed or scrolls. */
+export function useContentHeaders(
+  resource?: Resource<unknown>,
+): Record<'fixedHeader' | 'scrollHeader', ReactNode> {
+  const screenHeader = use(ScrollHeaderContext);
+  const banner = resource && <StaleDataBanner resource={resource} />;
+  return {
+    fixedHeader: !screenHeader && banner,
+    scrollHeader: screenHeader && (
+      <View style={styles.scrollHeader}>
+        {screenHeader}
+        {banner}
+      </View>
+    ),
+  };
+}
+
 export function useRefreshControl({ refetch }: Resource<unknown>): ReactElement<RefreshControlProps> {
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -96,18 +114,28 @@ export function useRefreshControl({ refetch }: Resource<unknown>): ReactElement<
 interface ScrollContentProps {
   children: ReactNode;
   refreshControl?: ReactElement<RefreshControlProps>;
+  /** Adds a banner while its data is stale. */
+  resource?: Resource<unknown>;
 }
 
-export const ScrollContent = ({ children, refreshControl }: ScrollContentProps): ReactElement => (
-  <ScrollView
-    tabIndex={0}
-    keyboardShouldPersistTaps="handled"
-    refreshControl={refreshControl}
-    contentContainerStyle={[layoutStyles.scrollContent, layoutStyles.stack]}
-  >
-    {children}
-  </ScrollView>
-);
+export const ScrollContent = ({ children, refreshControl, resource }: ScrollContentProps): ReactElement => {
+  const { fixedHeader, scrollHeader } = useContentHeaders(resource);
+
+  return (
+    <>
+      {fixedHeader}
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        contentContainerStyle={layoutStyles.scrollContent}
+      >
+        {scrollHeader}
+        <View style={[layoutStyles.stack, styles.content]}>{children}</View>
+      </ScrollView>
+    </>
+  );
+};
 
 /** The scrolling body of a detail screen, with its loading, error and offline states. */
 export const ResourceContent = <Data,>({
@@ -117,15 +145,14 @@ export const ResourceContent = <Data,>({
   resource: Resource<Data>;
   children: (data: Data) => ReactNode;
 }): ReactElement => (
-  <>
-    <StaleDataBanner resource={resource} />
-    <ScrollContent refreshControl={useRefreshControl(resource)}>
-      {resource.data ? children(resource.data) : <ResourcePlaceholder resource={resource} />}
-    </ScrollContent>
-  </>
+  <ScrollContent resource={resource} refreshControl={useRefreshControl(resource)}>
+    {resource.data ? children(resource.data) : <ResourcePlaceholder resource={resource} />}
+  </ScrollContent>
 );
 
 const styles = StyleSheet.create({
+  scrollHeader: { marginHorizontal: -SCREEN_MARGIN },
+  content: { flexGrow: 1 },
   loading: { padding: 24 },
   banner: {
     flexDirection: 'row',

@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet, Switch, View } from 'react-native';
 
 import { type ColorName, colors, layoutStyles, MIN_TARGET_SIZE } from '../theme';
+import { useIsTextLarge } from '../utilities/use-is-text-large';
 import { AppText } from './AppText';
 import { Avatar } from './badges';
 import { Icon, type IconName } from './Icon';
@@ -16,6 +17,8 @@ const SWITCH_COLORS = {
   activeThumbColor: colors.text,
 };
 
+const MAX_SHORT_NAME_LENGTH = 24;
+
 interface RowText {
   label: string;
   detail?: string | null;
@@ -29,20 +32,24 @@ export interface ActionRowProps extends RowText {
 
 export const Chevron = (): ReactElement => <Icon name="chevron-forward" size={18} color="detail" />;
 
-export const ActionRow = ({ icon, label, detail, onPress, color }: ActionRowProps): ReactElement => (
-  <PressTarget onPress={onPress} style={[layoutStyles.row, styles.row]}>
-    {(isPending) => (
-      <>
-        <Icon name={icon} color={color} />
-        <View style={layoutStyles.fill}>
-          <AppText color={color}>{label}</AppText>
-          <AppText variant="detail">{detail}</AppText>
-        </View>
-        {isPending ? <ActivityIndicator aria-hidden color={colors.accent} /> : <Chevron />}
-      </>
-    )}
-  </PressTarget>
-);
+export const ActionRow = ({ icon, label, detail, onPress, color }: ActionRowProps): ReactElement => {
+  const isTextLarge = useIsTextLarge();
+
+  return (
+    <PressTarget onPress={onPress} style={[layoutStyles.row, styles.row]}>
+      {(isPending) => (
+        <>
+          {!isTextLarge && <Icon name={icon} color={color} />}
+          <View style={layoutStyles.fill}>
+            <AppText color={color}>{label}</AppText>
+            <AppText variant="detail">{detail}</AppText>
+          </View>
+          {isPending ? <ActivityIndicator aria-hidden color={colors.accent} /> : <Chevron />}
+        </>
+      )}
+    </PressTarget>
+  );
+};
 
 /** A labelled value on a detail screen. Renders nothing if `value` is empty. */
 export const InfoRow = ({
@@ -56,7 +63,9 @@ export const InfoRow = ({
 }): ReactElement | null =>
   value ? (
     <View style={[layoutStyles.row, styles.row]}>
-      <Icon name={icon} />
+      <View style={styles.infoIcon}>
+        <Icon name={icon} />
+      </View>
       <View style={layoutStyles.fill}>
         <AppText variant="detail">{label}</AppText>
         <AppText selectable>{value}</AppText>
@@ -71,18 +80,23 @@ interface PersonRowProps {
   accessory?: ReactNode;
 }
 
-export const PersonRow = ({ displayName, children, accessory }: PersonRowProps): ReactElement => (
-  <View style={[layoutStyles.wrappingRow, styles.row]}>
-    <View style={[layoutStyles.row, styles.person]}>
-      <Avatar displayName={displayName} />
-      <View style={layoutStyles.fill}>
-        <AppText>{displayName}</AppText>
-        {children}
+export const PersonRow = ({ displayName, children, accessory }: PersonRowProps): ReactElement => {
+  const isTextLarge = useIsTextLarge();
+  const isWide = isTextLarge || displayName.length > MAX_SHORT_NAME_LENGTH;
+
+  return (
+    <View style={[layoutStyles.wrappingRow, styles.row]}>
+      <View style={[layoutStyles.row, styles.person, isWide && styles.widePerson]}>
+        {!isTextLarge && <Avatar displayName={displayName} />}
+        <View style={layoutStyles.fill}>
+          <AppText>{displayName}</AppText>
+          {children}
+        </View>
       </View>
+      {accessory !== undefined && <View style={styles.accessory}>{accessory}</View>}
     </View>
-    <View style={styles.accessory}>{accessory}</View>
-  </View>
-);
+  );
+};
 
 interface SwitchRowProps extends RowText {
   value: boolean;
@@ -108,7 +122,7 @@ export const SwitchRow = ({ label, detail, value, onChange }: SwitchRowProps): R
         <AppText variant="detail">{detail}</AppText>
       </Pressable>
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         value={pendingValue ?? value}
         onValueChange={toggleValue}
         {...SWITCH_COLORS}
@@ -119,7 +133,10 @@ export const SwitchRow = ({ label, detail, value, onChange }: SwitchRowProps): R
 
 const styles = StyleSheet.create({
   row: { minHeight: 56, paddingVertical: 8, borderBottomWidth: 1, borderBottomColor: colors.divider },
+  infoIcon: { alignSelf: 'flex-start', marginTop: 8 },
   person: { flexGrow: 1, flexBasis: 170 },
+  // Leaves room for an icon, and moves a wider accessory to its own line.
+  widePerson: { flexBasis: 224 },
   accessory: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
   switchLabel: { flex: 1, minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
 });

@@ -2,9 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, layoutStyles, radii, SCREEN_MARGIN } from '../theme';
+import { useIsTextLarge } from '../utilities/use-is-text-large';
 import { AppText } from './AppText';
 import { IconButton } from './icon-buttons';
-import { PressTarget } from './PressTarget';
+import { PressTarget, TAB_ROLE } from './PressTarget';
 import type { PressHandler } from './use-async-action';
 
 export interface SelectOption<Value> {
@@ -22,23 +23,31 @@ export const SegmentedControl = <Value extends string>({
   options,
   value,
   onChange,
-}: SelectorProps<Value>): ReactElement => (
-  <View role="tablist" style={styles.segments}>
-    {options.map((option) => (
-      <PressTarget
-        key={option.value}
-        role="tab"
-        aria-selected={option.value === value}
-        onPress={() => onChange(option.value)}
-        style={[styles.segment, option.value === value && styles.selectedSegment]}
-      >
-        <AppText variant="control" isCentered>
-          {option.label}
-        </AppText>
-      </PressTarget>
-    ))}
-  </View>
-);
+}: SelectorProps<Value>): ReactElement => {
+  const isStacked = useIsTextLarge() && options.length > 2;
+
+  return (
+    <View role="tablist" style={[styles.segments, isStacked && styles.stackedSegments]}>
+      {options.map((option) => (
+        <PressTarget
+          key={option.value}
+          role={TAB_ROLE}
+          aria-selected={option.value === value}
+          onPress={() => onChange(option.value)}
+          style={[
+            styles.segment,
+            option.label.includes(' ') && layoutStyles.shrink,
+            option.value === value && styles.selectedSegment,
+          ]}
+        >
+          <AppText variant="control" isCentered>
+            {option.label}
+          </AppText>
+        </PressTarget>
+      ))}
+    </View>
+  );
+};
 
 interface ChipProps {
   label: string;
@@ -102,15 +111,15 @@ export const PeriodStepper = ({ title, unitName, onStep, isAtEnd }: PeriodSteppe
 const styles = StyleSheet.create({
   segments: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     overflow: 'hidden',
     marginHorizontal: SCREEN_MARGIN,
-    marginBottom: 6,
+    marginBottom: 8,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.control,
   },
-  segment: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: 2 },
+  segment: { flexGrow: 1, paddingHorizontal: 8 },
+  stackedSegments: { flexDirection: 'column' },
   selectedSegment: { backgroundColor: colors.primary },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
   chipTarget: { maxWidth: '100%', paddingVertical: 4 },

@@ -5,33 +5,43 @@ import Toast, { type ToastConfigParams, type ToastProps } from 'react-native-toa
 
 import { getRequestFailure } from '../store/request-error';
 import { colors, layoutStyles, radii, SCREEN_MARGIN } from '../theme';
+import { useIsTextLarge } from '../utilities/use-is-text-large';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 type ToastType = 'success' | 'error';
 
 const VISIBILITY_TIMES_MS = { success: 4000, error: 7000, advice: 15_000 };
-/** Clears the tab bar, and a footer of two buttons. */
+/** Clears the tab bar, and a footer of two buttons. A toast with large text needs that room itself. */
 const BOTTOM_OFFSET = 136;
+/** Keeps the start of a long message on a small screen with text at twice its size. */
+const MAX_LINE_COUNT = 10;
 
-function renderToast(
-  type: ToastType,
-  { text1, text2, isVisible }: ToastConfigParams<unknown>,
-): ReactElement | null {
+const ToastCard = ({
+  type,
+  text1,
+  text2,
+  isVisible,
+}: ToastConfigParams<unknown> & { type: ToastType }): ReactElement | null => {
+  const isTextLarge = useIsTextLarge();
+  const marginBottom = isTextLarge ? SCREEN_MARGIN : BOTTOM_OFFSET;
+
   return isVisible ? (
-    <View role="alert" style={[layoutStyles.row, styles.toast, { borderColor: colors[type] }]}>
-      <Icon name={type === 'success' ? 'checkmark-circle' : 'alert-circle'} color={type} />
+    <View role="alert" style={[layoutStyles.row, styles.toast, { marginBottom, borderColor: colors[type] }]}>
+      {!isTextLarge && <Icon name={type === 'success' ? 'checkmark-circle' : 'alert-circle'} color={type} />}
       <View style={layoutStyles.fill}>
-        <AppText>{text1}</AppText>
-        <AppText color="detail">{text2}</AppText>
+        <AppText numberOfLines={MAX_LINE_COUNT}>{text1}</AppText>
+        <AppText variant={isTextLarge ? 'detail' : 'body'} color="detail">
+          {text2}
+        </AppText>
       </View>
     </View>
   ) : null;
-}
+};
 
 const TOAST_RENDERERS: ToastProps['config'] = {
-  success: (params) => renderToast('success', params),
-  error: (params) => renderToast('error', params),
+  success: (params) => <ToastCard {...params} type="success" />,
+  error: (params) => <ToastCard {...params} type="error" />,
 };
 
 export function showToast(message: string, type: ToastType = 'success', advice?: string): void {
@@ -52,12 +62,7 @@ export const ToastHost = (): ReactElement => {
   const { bottom } = useSafeAreaInsets();
   return (
     <View style={[StyleSheet.absoluteFill, styles.layer]}>
-      <Toast
-        config={TOAST_RENDERERS}
-        position="bottom"
-        bottomOffset={bottom + BOTTOM_OFFSET}
-        swipeable={false}
-      />
+      <Toast config={TOAST_RENDERERS} position="bottom" bottomOffset={bottom} swipeable={false} />
     </View>
   );
 };

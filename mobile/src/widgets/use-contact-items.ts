@@ -1,4 +1,5 @@
 import { useDeviceServices } from '../services/services-context';
+import { formatEmail } from '../utilities/text';
 import type { IconName } from './Icon';
 import type { ActionRowProps } from './rows';
 import { showToast } from './toasts';
@@ -34,7 +35,7 @@ export function useContactItems(): (contact: ContactDetails) => ActionRowProps[]
             createItem(
               'mail-outline',
               'Send an email',
-              email,
+              formatEmail(email),
               `mailto:${email.split('@').map(encodeURIComponent).join('@')}`,
             ),
           ]

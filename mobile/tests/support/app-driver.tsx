@@ -1,7 +1,7 @@
 // Gives each test a new server, parish and phone, on Monday, 4 October 2027, with fake timers.
 import { afterEach, beforeEach, jest } from '@jest/globals';
 import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { createEventSource } from '../../../dev/fakes/event-source';
 import { createFakeDevice, createFakeServices, type FakeDevice } from '../../../dev/fakes/fake-device';
@@ -18,6 +18,8 @@ export let server: InMemoryServer;
 export let parish: ReturnType<typeof createParish>;
 export let device: FakeDevice;
 export let network: ReturnType<typeof createFakeNetwork>;
+
+export const TAB_ROLE = Platform.select({ ios: 'button', default: 'tab' });
 
 const TIME_STEP_MS = 250;
 const appStates = createEventSource<string>();
@@ -89,8 +91,8 @@ export async function launchSignedIn(user = parish.volunteer) {
 }
 
 export async function openServeSegment(name: string | RegExp) {
-  await pressControl('tab', /^Serve/);
-  await pressControl('tab', name);
+  await pressControl(TAB_ROLE, /^Serve/);
+  await pressControl(TAB_ROLE, name);
 }
 
 export function setAppState(state: 'active' | 'background') {

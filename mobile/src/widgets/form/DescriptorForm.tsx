@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type * as z from 'zod';
 
 import { getRequestFailure, isConnectionFailure, type RequestFailure } from '../../store/request-error';
+import { layoutStyles } from '../../theme';
 import { useAppNavigation } from '../../utilities/use-app-navigation';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -13,7 +14,7 @@ import { ErrorMessage } from '../ErrorMessage';
 import { useShowSheet } from '../sheet-context';
 import { useAsyncAction } from '../use-async-action';
 import type { FieldDescriptor } from './field-descriptor';
-import { FieldControl } from './FieldControl';
+import { type EnterKeyProps, FieldControl, isTextField } from './FieldControl';
 
 interface FormSubmission {
   /** The same for every attempt, so that a retry after a timeout creates no duplicate. */
@@ -112,6 +113,13 @@ export const DescriptorForm = <Values extends object, Schema extends z.ZodType>(
     if ((await pendingFieldRequest.current) !== false) await handleSubmit(submitValues)();
   });
 
+  const createEnterKeyProps = (nextField: FieldDescriptor<Values> | undefined): EnterKeyProps => {
+    if (!nextField) return { enterKeyHint: 'done', onSubmitEditing: submitForm };
+    return isTextField(nextField)
+      ? { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: () => setFocus(nextField.name) }
+      : { enterKeyHint: 'done' };
+  };
+
   usePreventRemove(confirmsDiscard && formState.isDirty, ({ data }) => {
     const leaveScreen = (): void => navigation.dispatch(data.action);
     if (isClosing.current) leaveScreen();
@@ -131,30 +139,27 @@ export const DescriptorForm = <Values extends object, Schema extends z.ZodType>(
           key={descriptor.name}
           control={control}
           name={descriptor.name}
-          render={({ field, fieldState }) => {
-            const nextFieldName: string | undefined = visibleFields[index + 1]?.name;
-            return (
-              <View style={styles.field}>
-                <FieldControl
-                  descriptor={descriptor}
-                  values={values}
-                  value={descriptor.getDisplayValue?.(values) ?? (field.value as unknown)}
-                  hasError={fieldState.invalid}
-                  inputRef={field.ref}
-                  onChange={(value) => {
-                    field.onChange(value);
-                  }}
-                  trackRequest={(request) => trackFieldRequest(descriptor.name, request)}
-                  onEnterKey={nextFieldName ? () => setFocus(nextFieldName) : submitForm}
-                />
-                <AppText variant="detail">
-                  {descriptor.type !== 'switch' && !fieldState.invalid && descriptor.hint}
-                </AppText>
-                <AppText color="warning">{descriptor.getWarning?.(values)}</AppText>
-                <ErrorMessage message={fieldState.error?.message} />
-              </View>
-            );
-          }}
+          render={({ field, fieldState }) => (
+            <View style={styles.field}>
+              <FieldControl
+                descriptor={descriptor}
+                values={values}
+                value={descriptor.getDisplayValue?.(values) ?? (field.value as unknown)}
+                hasError={fieldState.invalid}
+                inputRef={field.ref}
+                onChange={(value) => {
+                  field.onChange(value);
+                }}
+                trackRequest={(request) => trackFieldRequest(descriptor.name, request)}
+                enterKeyProps={createEnterKeyProps(visibleFields[index + 1])}
+              />
+              <AppText variant="detail">
+                {descriptor.type !== 'switch' && !fieldState.invalid && descriptor.hint}
+              </AppText>
+              <AppText color="warning">{descriptor.getWarning?.(values)}</AppText>
+              <ErrorMessage message={fieldState.error?.message} />
+            </View>
+          )}
         />
       ))}
       <ErrorMessage
@@ -163,18 +168,20 @@ export const DescriptorForm = <Values extends object, Schema extends z.ZodType>(
           (Object.keys(formState.errors).length > 0 ? 'Please check the fields marked above' : undefined)
         }
       />
-      <Button
-        label={failure && isConnectionFailure(failure) ? 'Try again' : submitLabel}
-        isBusy={isSubmitting}
-        onPress={submitForm}
-      />
-      {secondaryAction && (
+      <View style={layoutStyles.stack}>
         <Button
-          variant="outline"
-          label={secondaryAction.label}
-          onPress={() => secondaryAction.onPress(closeForm)}
+          label={failure && isConnectionFailure(failure) ? 'Try again' : submitLabel}
+          isBusy={isSubmitting}
+          onPress={submitForm}
         />
-      )}
+        {secondaryAction && (
+          <Button
+            variant="outline"
+            label={secondaryAction.label}
+            onPress={() => secondaryAction.onPress(closeForm)}
+          />
+        )}
+      </View>
     </View>
   );
 };

@@ -7,6 +7,7 @@ import { layoutStyles, MIN_TARGET_SIZE } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { IconButton } from '../icon-buttons';
+import { LiveText } from '../LiveText';
 import { SwitchRow } from '../rows';
 import { ChipRow, ChoiceChips } from '../selectors';
 import { FieldFrame, TextField } from '../TextField';
@@ -26,12 +27,19 @@ const TEXT_INPUT_PROPS: Record<TextFieldType, TextInputProps> = {
   coordinate: { ...VERBATIM_INPUT, keyboardType: 'numbers-and-punctuation' },
 };
 
+export type EnterKeyProps = Pick<TextInputProps, 'enterKeyHint' | 'submitBehavior' | 'onSubmitEditing'>;
+
+export function isTextField({ type }: { type: string }): boolean {
+  return type in TEXT_INPUT_PROPS;
+}
+
 interface FieldControlProps<Values> extends Omit<CustomControlProps<Values>, 'label'> {
   descriptor: FieldDescriptor<Values>;
   value: unknown;
   hasError: boolean;
   inputRef: Ref<TextInput>;
-  onEnterKey: () => void;
+  /** Applies to a text field of one line. */
+  enterKeyProps?: EnterKeyProps;
 }
 
 export const FieldControl = <Values,>({
@@ -42,7 +50,7 @@ export const FieldControl = <Values,>({
   inputRef,
   onChange,
   trackRequest,
-  onEnterKey,
+  enterKeyProps,
 }: FieldControlProps<Values>): ReactElement => {
   const { DateTimeInput } = useDeviceServices();
   const { label } = descriptor;
@@ -65,9 +73,9 @@ export const FieldControl = <Values,>({
       const count = Number(value);
       return (
         <FieldFrame label={label} hasError={hasError}>
-          <AppText variant="input" aria-live="polite" style={layoutStyles.fill}>
-            {count}
-          </AppText>
+          <LiveText variant="input" style={layoutStyles.fill}>
+            {String(count)}
+          </LiveText>
           <IconButton
             label={`Decrease ${label}`}
             icon="remove-circle-outline"
@@ -115,7 +123,7 @@ export const FieldControl = <Values,>({
           hasError={hasError}
           value={String(value)}
           onChangeText={onChange}
-          onSubmitEditing={descriptor.type === 'multiline' ? undefined : onEnterKey}
+          {...(descriptor.type !== 'multiline' && enterKeyProps)}
           {...TEXT_INPUT_PROPS[descriptor.type]}
         />
       );

@@ -1,8 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Resource } from '../../store/use-resource';
 import { layoutStyles } from '../../theme';
+import { useIsTextLarge } from '../../utilities/use-is-text-large';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -29,6 +30,7 @@ export const SearchPicker = ({
   onSearch,
 }: SearchPickerProps): ReactElement => {
   const [isOpen, setIsOpen] = useState(false);
+  const isTextLarge = useIsTextLarge();
 
   const selectResult = ({ onPress }: ActionRowProps): void => {
     onPress();
@@ -38,15 +40,17 @@ export const SearchPicker = ({
   return (
     <View style={layoutStyles.stack}>
       <FieldFrame label={label}>
-        <AppText variant="input" style={layoutStyles.fill}>
-          {valueText}
-        </AppText>
-        <Button
-          variant="link"
-          label={isOpen ? 'Keep' : 'Change'}
-          objectName={label}
-          onPress={() => setIsOpen(!isOpen)}
-        />
+        <View style={[layoutStyles.fill, isTextLarge ? styles.stackedValue : layoutStyles.row]}>
+          <AppText variant="input" style={isTextLarge ? styles.fullWidth : layoutStyles.fill}>
+            {valueText}
+          </AppText>
+          <Button
+            variant="link"
+            label={isOpen ? 'Keep' : 'Change'}
+            objectName={label}
+            onPress={() => setIsOpen(!isOpen)}
+          />
+        </View>
       </FieldFrame>
       {isOpen && (
         <Card>
@@ -65,3 +69,8 @@ export const SearchPicker = ({
     </View>
   );
 };
+
+const styles = StyleSheet.create({
+  stackedValue: { alignItems: 'flex-start' },
+  fullWidth: { width: '100%' },
+});
