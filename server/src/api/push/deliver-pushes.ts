@@ -1,10 +1,8 @@
 import { MINUTE_MS, type NoticeKind, type NotifyPrefs } from '@lucerna/contract';
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import type { JobContext } from '../../context';
-import { pushDeliveries } from '../../database/schema/push';
 import { defineStatement } from '../../database/statement';
-import { runTransaction } from '../../database/transaction';
 import { noticeBodySql } from '../notices/create-notices';
 import { isReminderWithdrawnSql } from '../reminders/reminder-queries';
 import type { PushData } from './push-sender';
@@ -87,11 +85,13 @@ const claimRecipientTokens = defineStatement<
     where ${throttledUntil}::timestamptz is null or user_id in (select user_id from unthrottled)`,
 );
 
-const insertRetries = defineStatement<{ id: number; failedTokens: string[]; dueAt: Date }>(
-  ({ id, failedTokens, dueAt }) => sql`
+const completeDelivery = defineStatement<{ id: number; retriedTokens: string[]; retryDelayMs?: number }>(
+  ({ id, retriedTokens, retryDelayMs, now }) => sql`
+    with completed as (delete from push_deliveries where id = ${id} returning *)
     insert into push_deliveries (notice_id, push_token, reminder_id, retry_count, due_at, expires_at)
-    select notice_id, unnest(${failedTokens}::text[]), reminder_id, retry_count + 1, ${dueAt}, expires_at
-    from push_deliveries where id = ${id}`,
+    select notice_id, unnest(${retriedTokens}::text[]), reminder_id, retry_count + 1,
+      ${now} + ${retryDelayMs}::int * interval '1 ms', expires_at
+    from completed`,
 );
 
 /** Returns the tokens for which the sender threw. */
@@ -135,12 +135,7 @@ export async function deliverPushes(jobContext: JobContext): Promise<void> {
     const { id, retryCount } = delivery;
     const failedTokens = await sendDelivery(context, delivery);
     const retryDelayMs = RETRY_DELAYS_MS[retryCount];
-
-    await runTransaction(context, async (transaction) => {
-      if (failedTokens.length > 0 && retryDelayMs !== undefined) {
-        await insertRetries(transaction, { id, failedTokens, dueAt: new Date(now.getTime() + retryDelayMs) });
-      }
-      await transaction.database.delete(pushDeliveries).where(eq(pushDeliveries.id, id));
-    });
+    const retriedTokens = retryDelayMs === undefined ? [] : failedTokens;
+    await completeDelivery(context, { id, retriedTokens, retryDelayMs });
   }
 }
