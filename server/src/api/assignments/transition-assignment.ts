@@ -85,7 +85,10 @@ export function transitionAssignment(
   return runTransaction(context, async (transaction) => {
     const state = await lockTransitionState(transaction, target, locksUser);
     const decision = decideTransition(action, {
-      ...state,
+      status: state.status,
+      declineReasonCode: state.declineReasonCode,
+      remainingCapacity: state.remainingCapacity,
+      requiresApproval: state.requiresApproval,
       isSlotCancelled: state.cancelledAt !== null,
       now: now.getTime(),
       startsAt: Date.parse(state.startsAt),
@@ -106,8 +109,8 @@ export function transitionAssignment(
     if (action === 'take' || action === 'confirm') assertInformedCommitment(state, options);
 
     const assignment: Assignment = {
-      ...identity,
       status,
+      ...identity,
       declineReasonCode: decision.declineReasonCode,
       declineComment: options.comment || null,
       wasCheckinAvailable: state.isCheckinAvailable,
@@ -118,7 +121,7 @@ export function transitionAssignment(
 
     await Promise.all(
       [
-        saveAssignment(transaction, { ...assignment, action, actorId, oldStatus: state.status }),
+        saveAssignment(transaction, { action, actorId, oldStatus: state.status, ...assignment }),
         status === 'confirmed' && createAssignmentReminders(transaction, { assignmentIds }),
         state.status === 'confirmed' && deleteAssignmentReminders(transaction, { assignmentIds }),
       ].filter((write) => write !== false),

@@ -83,6 +83,6 @@ export function lockTransitionState(
   locksUser: boolean,
 ): Promise<LockedState> {
   return 'assignmentId' in target
-    ? loadByAssignment(transaction, { ...target, locksUser })
-    : loadBySlot(transaction, { ...target, locksUser });
+    ? loadByAssignment(transaction, { locksUser, ...target })
+    : loadBySlot(transaction, { locksUser, ...target });
 }
