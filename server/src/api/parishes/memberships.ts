@@ -42,7 +42,8 @@ const selectMembers = defineStatement<
   ({ parishId, q, afterSortName, afterUserId, rowLimit }) => sql`
     select u.id as "userId", u.display_name as "displayName", u.email, ${roleSql} as role,
       u.search_name as "sortName"
-    from memberships ms join users u on u.id = ms.user_id
+    -- LIMIT keeps the planner from searching every user first.
+    from memberships ms, lateral (select * from users where id = ms.user_id limit 1) u
     where ms.parish_id = ${parishId} and ms.status = 'active' and ${matchUserSearchSql(q)}
       and ((u.search_name, u.id) > (${afterSortName}, ${afterUserId})) is not false
     order by u.search_name, u.id limit ${rowLimit}`,
