@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 
 import type { ServerConfig } from '@lucerna/server/config';
 import type { PooledDatabase } from '@lucerna/server/database/connection';
@@ -65,6 +66,8 @@ export async function startTestServer(configOverrides: Partial<ServerConfig> = {
     async stop() {
       server.app.server.closeAllConnections();
       await server.app.close();
+      // The handler of a disconnected request keeps running, and can start further statements.
+      while (database.$client.idleCount < database.$client.totalCount) await setTimeout(10);
       await temporaryDatabase.dropDatabase();
     },
   };
